@@ -1,0 +1,5 @@
+from dev.datasets.dataset import Dataset
+
+
+def add_dataset_records(dataset: Dataset) -> None:
+    pass

@@ -1,0 +1,1668 @@
+openapi: 3.0.3
+info:
+  title: Porchlight API
+  version: 1.0.0
+paths:
+  /api/v1/families:
+    post:
+      operationId: families_create
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateFamilyRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Membership'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/invites:
+    get:
+      operationId: families_invites_list
+      description: Single-use invite codes. Parents only.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedInviteList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: families_invites_create
+      description: Single-use invite codes. Parents only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/invites/{id}:
+    get:
+      operationId: families_invites_retrieve
+      description: Single-use invite codes. Parents only.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invite'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: families_invites_destroy
+      description: Single-use invite codes. Parents only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/list-items:
+    get:
+      operationId: families_list_items_list
+      description: The items of visible lists.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedListItemList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: families_list_items_create
+      description: The items of visible lists.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ListItemRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/list-items/{id}:
+    get:
+      operationId: families_list_items_retrieve
+      description: The items of visible lists.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ListItem'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: families_list_items_partial_update
+      description: The items of visible lists.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedListItemRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: families_list_items_destroy
+      description: The items of visible lists.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/list-items/{id}/check:
+    post:
+      operationId: families_list_items_check_create
+      description: The items of visible lists.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CheckRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/list-items/{id}/uncheck:
+    post:
+      operationId: families_list_items_uncheck_create
+      description: The items of visible lists.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UncheckRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/lists:
+    get:
+      operationId: families_lists_list
+      description: Shopping lists and household checklists.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedListList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: families_lists_create
+      description: Shopping lists and household checklists.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ListRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/lists/{id}:
+    get:
+      operationId: families_lists_retrieve
+      description: Shopping lists and household checklists.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/List'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: families_lists_partial_update
+      description: Shopping lists and household checklists.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedListRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: families_lists_destroy
+      description: Shopping lists and household checklists.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/lists/{id}/clear-checked:
+    post:
+      operationId: families_lists_clear_checked_create
+      description: Shopping lists and household checklists.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClearCheckedRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/lists/{id}/reset:
+    post:
+      operationId: families_lists_reset_create
+      description: Shopping lists and household checklists.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UncheckRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/members:
+    get:
+      operationId: families_members_list
+      description: The family's members, including removed ones.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMemberList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/members/{id}:
+    get:
+      operationId: families_members_retrieve
+      description: The family's members, including removed ones.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/sync:
+    get:
+      operationId: families_sync_retrieve
+      description: 'The member''s records: a delta since cursor, or a snapshot that
+        replaces the cache.'
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Sync'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/invites/accept:
+    post:
+      operationId: invites_accept_create
+      tags:
+      - invites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AcceptInviteRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Membership'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/me:
+    get:
+      operationId: me_retrieve
+      description: The signed-in user, their settings and their memberships.
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: me_partial_update
+      description: The signed-in user, their settings and their memberships.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMeRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+components:
+  schemas:
+    AcceptInviteRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 40
+        display_name:
+          type: string
+          minLength: 1
+          maxLength: 60
+      required:
+      - code
+      - display_name
+    CheckRequest:
+      type: object
+      properties:
+        device_id:
+          type: string
+          format: uuid
+      required:
+      - device_id
+    ClearCheckedRequest:
+      type: object
+      properties:
+        item_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10000
+      required:
+      - item_ids
+    CreateFamilyRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        display_name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        time_zone:
+          type: string
+          minLength: 1
+      required:
+      - display_name
+      - id
+      - name
+      - time_zone
+    Error:
+      type: object
+      description: 'Documents the error body. `fields` is added in get_fields: Serializer
+        reserves the name.'
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        limit:
+          type: string
+          description: Set on tier_limit_exceeded.
+        fields:
+          type: object
+          additionalProperties:
+            type: string
+      required:
+      - code
+      - message
+    Family:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        owner_user_id:
+          type: string
+          format: uuid
+          readOnly: true
+        time_zone:
+          type: string
+          maxLength: 64
+        tier:
+          enum:
+          - free
+          - premium
+          - family_plus
+          type: string
+          x-spec-enum-id: 221a5a8a2d901b1b
+          readOnly: true
+        tier_expires_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        tier_limits:
+          allOf:
+          - $ref: '#/components/schemas/TierLimits'
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - id
+      - name
+      - owner_user_id
+      - tier
+      - tier_expires_at
+      - tier_limits
+      - time_zone
+    Invite:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+          readOnly: true
+        role:
+          enum:
+          - parent
+          - co_parent
+          - adult
+          - child
+          - service_worker
+          - observer
+          type: string
+          x-spec-enum-id: 34baaaa1ceec4b3c
+        expires_at:
+          type: string
+          format: date-time
+          readOnly: true
+        used_by_member_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+      required:
+      - code
+      - expires_at
+      - id
+      - role
+      - used_by_member_id
+    InviteRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        role:
+          enum:
+          - parent
+          - co_parent
+          - adult
+          - child
+          - service_worker
+          - observer
+          type: string
+          x-spec-enum-id: 34baaaa1ceec4b3c
+      required:
+      - id
+      - role
+    ItemSuggestion:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        aisle:
+          enum:
+          - produce
+          - bakery
+          - dairy
+          - meat
+          - pantry
+          - frozen
+          - snacks
+          - drinks
+          - household
+          - care
+          - other
+          type: string
+          x-spec-enum-id: f37017b3e6b91e54
+        use_count:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        last_used_at:
+          type: string
+          format: date-time
+      required:
+      - aisle
+      - id
+      - last_used_at
+      - name
+      - use_count
+    Limits:
+      type: object
+      description: Maximum counts. null means unlimited.
+      properties:
+        members:
+          type: integer
+          nullable: true
+        lists:
+          type: integer
+          nullable: true
+        routines:
+          type: integer
+          nullable: true
+        safe_places:
+          type: integer
+          nullable: true
+        health_records:
+          type: integer
+          nullable: true
+      required:
+      - health_records
+      - lists
+      - members
+      - routines
+      - safe_places
+    List:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 120
+        kind:
+          enum:
+          - shopping
+          - household
+          type: string
+          x-spec-enum-id: 5559dfef76dba696
+        is_family_visible:
+          type: boolean
+        shared_with_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        created_by_id:
+          type: string
+          format: uuid
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - created_by_id
+      - id
+      - is_family_visible
+      - kind
+      - shared_with_ids
+      - title
+    ListItem:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        list_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        quantity:
+          type: string
+          maxLength: 40
+        aisle:
+          enum:
+          - produce
+          - bakery
+          - dairy
+          - meat
+          - pantry
+          - frozen
+          - snacks
+          - drinks
+          - household
+          - care
+          - other
+          type: string
+          x-spec-enum-id: f37017b3e6b91e54
+        position:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: -9223372036854775808
+          format: int64
+        checked:
+          type: boolean
+          readOnly: true
+        checked_by_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+      required:
+      - aisle
+      - checked
+      - checked_by_id
+      - id
+      - list_id
+      - name
+      - position
+      - quantity
+    ListItemRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        list_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        quantity:
+          type: string
+          maxLength: 40
+        aisle:
+          enum:
+          - produce
+          - bakery
+          - dairy
+          - meat
+          - pantry
+          - frozen
+          - snacks
+          - drinks
+          - household
+          - care
+          - other
+          type: string
+          x-spec-enum-id: f37017b3e6b91e54
+        position:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: -9223372036854775808
+          format: int64
+      required:
+      - id
+      - list_id
+      - name
+    ListRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        kind:
+          enum:
+          - shopping
+          - household
+          type: string
+          x-spec-enum-id: 5559dfef76dba696
+        is_family_visible:
+          type: boolean
+        shared_with_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+      required:
+      - id
+      - kind
+      - title
+    Me:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        username:
+          type: string
+          readOnly: true
+        display_name:
+          type: string
+          readOnly: true
+        locale:
+          enum:
+          - en
+          - de
+          - bs
+          - es
+          type: string
+          x-spec-enum-id: 7fb36b0cb8d1da93
+        analytics_opt_in:
+          type: boolean
+          readOnly: true
+        is_username_account:
+          type: boolean
+          readOnly: true
+        memberships:
+          type: array
+          items:
+            $ref: '#/components/schemas/Membership'
+          readOnly: true
+      required:
+      - analytics_opt_in
+      - display_name
+      - id
+      - is_username_account
+      - locale
+      - memberships
+      - username
+    Member:
+      type: object
+      description: permissions, birth_year and points_balance are null except for
+        parents and the member.
+      properties:
+        id:
+          type: string
+          format: uuid
+        user_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        role:
+          enum:
+          - parent
+          - co_parent
+          - adult
+          - child
+          - service_worker
+          - observer
+          - pet
+          type: string
+          x-spec-enum-id: 1950cb825117a229
+        status:
+          enum:
+          - active
+          - removed
+          type: string
+          x-spec-enum-id: 5b153fa4ee0078cd
+          readOnly: true
+        display_name:
+          type: string
+          maxLength: 60
+        color:
+          enum:
+          - magenta
+          - blue
+          - orange
+          - green
+          - indigo
+          - amber
+          - cyan
+          - rose
+          - purple
+          - teal
+          type: string
+          x-spec-enum-id: 4a3da8404610fdf9
+        emoji:
+          type: string
+          maxLength: 16
+        birth_year:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
+        permissions:
+          allOf:
+          - $ref: '#/components/schemas/Permissions'
+          readOnly: true
+          nullable: true
+        points_balance:
+          type: integer
+          readOnly: true
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - birth_year
+      - color
+      - created_at
+      - display_name
+      - emoji
+      - id
+      - permissions
+      - points_balance
+      - role
+      - status
+      - user_id
+    Membership:
+      type: object
+      properties:
+        member_id:
+          type: string
+          format: uuid
+        family_id:
+          type: string
+          format: uuid
+        family_name:
+          type: string
+      required:
+      - family_id
+      - family_name
+      - member_id
+    PaginatedInviteList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invite'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedListItemList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ListItem'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedListList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/List'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedMemberList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Member'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PatchedListItemRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        quantity:
+          type: string
+          maxLength: 40
+        aisle:
+          enum:
+          - produce
+          - bakery
+          - dairy
+          - meat
+          - pantry
+          - frozen
+          - snacks
+          - drinks
+          - household
+          - care
+          - other
+          type: string
+          x-spec-enum-id: f37017b3e6b91e54
+        position:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: -9223372036854775808
+          format: int64
+    PatchedListRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        is_family_visible:
+          type: boolean
+        shared_with_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+    PatchedMeRequest:
+      type: object
+      properties:
+        locale:
+          enum:
+          - en
+          - de
+          - bs
+          - es
+          type: string
+          x-spec-enum-id: 7fb36b0cb8d1da93
+    Permissions:
+      type: object
+      properties:
+        school_visible:
+          type: boolean
+        chat_enabled:
+          type: boolean
+        health_visible:
+          type: boolean
+        safety_enabled:
+          type: boolean
+      required:
+      - chat_enabled
+      - health_visible
+      - safety_enabled
+      - school_visible
+    Sync:
+      type: object
+      properties:
+        cursor:
+          type: string
+        revision:
+          type: integer
+        is_snapshot:
+          type: boolean
+        records:
+          $ref: '#/components/schemas/SyncRecords'
+        removed_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - cursor
+      - is_snapshot
+      - records
+      - removed_ids
+      - revision
+    SyncRecords:
+      type: object
+      description: Records by collection name. A delta omits collections without changes.
+      properties:
+        lists:
+          type: array
+          items:
+            $ref: '#/components/schemas/List'
+        list-items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ListItem'
+        item-suggestions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ItemSuggestion'
+        families:
+          type: array
+          items:
+            $ref: '#/components/schemas/Family'
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/Member'
+        invites:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invite'
+    TierLimits:
+      type: object
+      properties:
+        free:
+          $ref: '#/components/schemas/Limits'
+        premium:
+          $ref: '#/components/schemas/Limits'
+        family_plus:
+          $ref: '#/components/schemas/Limits'
+      required:
+      - family_plus
+      - free
+      - premium
+    UncheckRequest:
+      type: object
+      properties:
+        device_id:
+          type: string
+          format: uuid
+        seen_revision:
+          type: integer
+          minimum: 0
+          description: The family revision of the phone's cache when the user unchecked.
+      required:
+      - device_id
+      - seen_revision
+    WriteResult:
+      type: object
+      description: Names the written record. Its new state arrives through the change
+        feed.
+      properties:
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+  securitySchemes:
+    bearer:
+      type: http
+      scheme: bearer

@@ -1,0 +1,8 @@
+from celery import shared_task
+from django.core.management import call_command
+
+
+@shared_task
+def delete_expired_credentials() -> None:
+    call_command("cleartokens")
+    call_command("clearsessions")

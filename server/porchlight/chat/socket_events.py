@@ -1,0 +1,5 @@
+import socketio
+
+
+def register_chat_events(server: socketio.AsyncServer) -> None:
+    """Attach the chat event handlers to server."""

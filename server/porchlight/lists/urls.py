@@ -1,0 +1,4 @@
+from porchlight.lists import views
+from porchlight.sync.viewsets import build_collection_urls
+
+urlpatterns = build_collection_urls(views.ListViewSet, views.ListItemViewSet)
