@@ -1,0 +1,3 @@
+import type { CrashReporter } from '@/platform/interfaces/crashReporter';
+
+export const fakeCrashReporter: CrashReporter = { reportError: (error) => console.error(error) };

@@ -1,0 +1,3 @@
+import type { Documents } from '@/platform/interfaces/documents';
+
+export const fakeDocuments: Documents = {};

@@ -1,0 +1,3 @@
+import type { Images } from '@/platform/interfaces/images';
+
+export const fakeImages: Images = {};

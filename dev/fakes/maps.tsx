@@ -1,0 +1,3 @@
+import type { Maps } from '@/platform/interfaces/maps';
+
+export const fakeMaps: Maps = {};

@@ -1,0 +1,36 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { View } from 'react-native';
+
+import { type ColorName, radius, useTheme } from '@/theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  color?: ColorName;
+  size?: number;
+}
+
+export function Icon({ name, color = 'secondaryText', size = 22 }: IconProps) {
+  const { colors } = useTheme();
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+}
+
+/** An icon on a rounded square of its tint. */
+export function IconTile({ name, color = 'primary', size = 40 }: IconProps) {
+  const { tints } = useTheme();
+  return (
+    <View
+      style={{
+        width: size,
+        height: size,
+        borderRadius: radius.control,
+        backgroundColor: tints[color],
+        alignItems: 'center',
+        justifyContent: 'center',
+      }}
+    >
+      <Icon name={name} color={color} size={size * 0.55} />
+    </View>
+  );
+}

@@ -1,0 +1,109 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from './Icon';
+import { PendingBadge } from './PendingBadge';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+import { type ColorName, size, spacing } from '@/theme';
+
+export interface RowProps {
+  title: string;
+  titleColor?: ColorName;
+  detail?: string;
+  detailColor?: ColorName;
+  /** Secondary text at the end of the row. */
+  value?: string;
+  isDone?: boolean;
+  /** Shows "Pending sync" while this record has an unsent write. */
+  recordId?: string;
+  /** Decoration, inside the pressable area. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Controls, outside the pressable area so that screen readers reach them. */
+  leadingControl?: ReactNode;
+  trailingControl?: ReactNode;
+  /** Extra content under the title and detail. */
+  children?: ReactNode;
+  hasChevron?: boolean;
+  onPress?(): void;
+  onLongPress?(): void;
+}
+
+export function Row(props: RowProps) {
+  const { title, detail, value, isDone, recordId, leadingControl, trailingControl, onPress } =
+    props;
+  const content = (
+    <>
+      {props.leading}
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <Text
+            variant="row"
+            color={isDone ? 'secondaryText' : props.titleColor}
+            numberOfLines={3}
+            style={[styles.title, isDone && styles.done]}
+          >
+            {title}
+          </Text>
+          {recordId && <PendingBadge recordId={recordId} />}
+        </View>
+        {!!detail && (
+          <Text variant="detail" color={props.detailColor ?? 'secondaryText'} numberOfLines={3}>
+            {detail}
+          </Text>
+        )}
+        {props.children}
+      </View>
+      {!!value && (
+        <Text variant="detail" color="secondaryText" numberOfLines={2} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {props.trailing}
+      {props.hasChevron && <Icon name="chevron-forward" size={18} />}
+    </>
+  );
+  const mainStyle = [styles.main, leadingControl ? styles.mainAfterControl : null];
+  return (
+    <View style={[styles.row, leadingControl ? styles.rowWithControl : null]}>
+      {leadingControl}
+      {onPress ? (
+        <Touchable onPress={() => onPress()} onLongPress={props.onLongPress} style={mainStyle}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={mainStyle}>{content}</View>
+      )}
+      {trailingControl && <View style={styles.trailingControl}>{trailingControl}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  rowWithControl: { paddingLeft: spacing.xs },
+  main: {
+    flex: 1,
+    minHeight: size.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm + 2,
+  },
+  mainAfterControl: { paddingLeft: 2 },
+  texts: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: { flexShrink: 1, maxWidth: '100%' },
+  done: { textDecorationLine: 'line-through' },
+  value: { maxWidth: '45%', textAlign: 'right' },
+  trailingControl: { maxWidth: '45%', paddingRight: spacing.md, marginLeft: -spacing.sm },
+});

@@ -1,0 +1,104 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactNode, useRef } from 'react';
+import { type FieldValues, type Path, useFormState, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+import { Notice } from '../Notice';
+import { Screen } from '../Screen';
+
+import { getErrorMessage } from '@/lib/api/client';
+import { ApiError, hasErrorCode } from '@/lib/api/errors';
+import { askConfirmation } from '@/store/confirmation';
+import { reportRequestError } from '@/store/onlineAction';
+
+/** Shows a failed request beside its fields, or else above the form. The input stays. */
+export function showFormError<Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  error: unknown,
+): void {
+  if (hasErrorCode(error, 'tier_limit_exceeded')) return reportRequestError(error);
+  const fieldMessages = Object.entries(
+    (error instanceof ApiError && error.body.fields) || {},
+  ).filter(([name]) => name in form.getValues());
+  for (const [name, message] of fieldMessages) form.setError(name as Path<Values>, { message });
+  if (fieldMessages.length === 0) form.setError('root', { message: getErrorMessage(error) });
+}
+
+interface EditorScreenProps<Values extends FieldValues> {
+  title: string;
+  form: UseFormReturn<Values>;
+  /** Return false to stay open. A rejection is shown in the form. */
+  onSave(values: Values): unknown;
+  /** Adds a delete button. Return false to stay open. */
+  deleteAction?: { label: string; onDelete(): unknown };
+  /** Replaces the default of going back after a save or delete. */
+  onFinished?(): void;
+  children: ReactNode;
+}
+
+/** A full-screen form with ✕ and ✓. It saves once, and asks before discarding changes. */
+export function EditorScreen<Values extends FieldValues>(props: EditorScreenProps<Values>) {
+  const { form, deleteAction } = props;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
+  const phase = useRef<'editing' | 'finishing'>('editing');
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    const canLeave =
+      phase.current === 'finishing' ||
+      (await askConfirmation({
+        title: t('common.discardTitle'),
+        confirmLabel: t('common.discard'),
+        cancelLabel: t('common.keepEditing'),
+        isDestructive: true,
+      }));
+    if (canLeave) navigation.dispatch(data.action);
+  });
+
+  async function finishEditing(action: () => unknown): Promise<void> {
+    if (phase.current === 'finishing') return;
+    phase.current = 'finishing';
+    try {
+      if ((await action()) !== false) return (props.onFinished ?? navigation.goBack)();
+    } catch (error) {
+      showFormError(form, error);
+    }
+    phase.current = 'editing';
+  }
+
+  function handleSave(): void {
+    void form.handleSubmit((values) => finishEditing(() => props.onSave(values)))();
+  }
+
+  return (
+    <Screen
+      isEditor
+      title={props.title}
+      backIcon="close"
+      header={errors.root?.message && <Notice color="error" message={errors.root.message} />}
+      actions={
+        <IconButton
+          icon="checkmark"
+          variant="filled"
+          label={t('common.save')}
+          isLoading={isSubmitting}
+          onPress={handleSave}
+        />
+      }
+    >
+      {props.children}
+      {deleteAction && (
+        <Button
+          variant="tinted"
+          color="error"
+          icon="trash-outline"
+          label={deleteAction.label}
+          onPress={() => finishEditing(deleteAction.onDelete)}
+        />
+      )}
+    </Screen>
+  );
+}

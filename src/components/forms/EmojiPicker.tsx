@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+
+import { Emoji } from '../Text';
+import { Touchable } from '../Touchable';
+
+import { createStyles, radius, size } from '@/theme';
+
+interface EmojiPickerProps {
+  emojis: readonly string[];
+  value: string;
+  onChange(emoji: string): void;
+}
+
+export function EmojiPicker({ emojis, value, onChange }: EmojiPickerProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.grid}>
+      {(emojis.includes(value) ? emojis : [value, ...emojis]).map((emoji) => (
+        <Touchable
+          key={emoji}
+          role="radio"
+          aria-label={emoji}
+          aria-checked={emoji === value}
+          onPress={() => onChange(emoji)}
+          style={[styles.cell, emoji === value && styles.selected]}
+        >
+          <Emoji size={24}>{emoji}</Emoji>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, tints }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
+  cell: {
+    width: size.touchTarget,
+    height: size.touchTarget,
+    borderRadius: radius.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  selected: { borderWidth: 2, borderColor: colors.primary, backgroundColor: tints.primary },
+}));

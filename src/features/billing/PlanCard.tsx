@@ -1,0 +1,4 @@
+/** The family's plan, under the tiles on More. */
+export function PlanCard() {
+  return null;
+}

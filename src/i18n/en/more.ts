@@ -1,0 +1,4 @@
+export const more = {
+  title: 'More',
+  settings: 'Settings',
+};

@@ -1,0 +1,7 @@
+import type { home as english } from '../en/home';
+import type { Translation } from '../translation';
+
+export const home: Translation<typeof english> = {
+  title: 'Inicio',
+  welcome: 'Ya estás en casa, {{name}}',
+};

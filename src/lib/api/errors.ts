@@ -1,0 +1,24 @@
+import type { Schemas } from './types';
+
+/** The server answered with an error status. body.message is in the user's language. */
+export class ApiError extends Error {
+  constructor(
+    readonly status: number,
+    readonly body: Schemas['Error'],
+  ) {
+    super(`Request failed with status ${status} and code ${body.code}`);
+    this.name = 'ApiError';
+  }
+}
+
+/** No answer: the phone is offline, the connection failed, or the request timed out. */
+export class NetworkError extends Error {
+  constructor(message: string) {
+    super(message);
+    this.name = 'NetworkError';
+  }
+}
+
+export function hasErrorCode(error: unknown, code: string): error is ApiError {
+  return error instanceof ApiError && error.body.code === code;
+}

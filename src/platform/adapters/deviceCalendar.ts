@@ -1,0 +1,5 @@
+import type { DeviceCalendar } from '../interfaces/deviceCalendar';
+
+export function createDeviceCalendar(): DeviceCalendar {
+  return {};
+}

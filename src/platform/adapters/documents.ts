@@ -1,0 +1,5 @@
+import type { Documents } from '../interfaces/documents';
+
+export function createDocuments(): Documents {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Images } from '../interfaces/images';
+
+export function createImages(): Images {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Location } from '../interfaces/location';
+
+export function createLocation(): Location {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Push } from '../interfaces/push';
+
+export function createPush(): Push {
+  return { register: async () => null };
+}

@@ -1,0 +1,6 @@
+/** Small secrets, kept by the operating system. Keys use letters, digits and `._-`. */
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}

@@ -1,0 +1,29 @@
+import { create } from 'zustand';
+
+interface Question {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+export const useConfirmation = create<{
+  question: (Question & { answer(isConfirmed: boolean): void }) | null;
+}>(() => ({ question: null }));
+
+/** Shows a dialog, and resolves to true when the user confirms. */
+export function askConfirmation(question: Question): Promise<boolean> {
+  dismissConfirmation();
+  return new Promise((resolve) => {
+    const answer = (isConfirmed: boolean) => {
+      useConfirmation.setState({ question: null });
+      resolve(isConfirmed);
+    };
+    useConfirmation.setState({ question: { ...question, answer } });
+  });
+}
+
+export function dismissConfirmation(): void {
+  useConfirmation.getState().question?.answer(false);
+}
