@@ -3,6 +3,29 @@ info:
   title: Porchlight API
   version: 1.0.0
 paths:
+  /api/v1/devices:
+    post:
+      operationId: devices_create
+      description: Registers the push token of the phone that holds the caller's session.
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/v1/families:
     post:
       operationId: families_create
@@ -795,6 +818,263 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/notification-settings:
+    get:
+      operationId: families_notification_settings_list
+      description: The caller's switches by category, in this family.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNotificationSettingsList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/notification-settings/{id}:
+    get:
+      operationId: families_notification_settings_retrieve
+      description: The caller's switches by category, in this family.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationSettings'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: families_notification_settings_partial_update
+      description: The caller's switches by category, in this family.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedNotificationSettingsRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/notifications:
+    get:
+      operationId: families_notifications_list
+      description: The caller's inbox.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNotificationList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/notifications/{id}:
+    get:
+      operationId: families_notifications_retrieve
+      description: The caller's inbox.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notification'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/notifications/{id}/read:
+    post:
+      operationId: families_notifications_read_create
+      description: The caller's inbox.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/notifications/read-all:
+    post:
+      operationId: families_notifications_read_all_create
+      description: The caller's inbox.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkAllReadRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/v1/families/{family_id}/sync:
     get:
       operationId: families_sync_retrieve
@@ -957,6 +1237,23 @@ components:
       - id
       - name
       - time_zone
+    DeviceRequest:
+      type: object
+      properties:
+        platform:
+          enum:
+          - ios
+          - android
+          type: string
+          x-spec-enum-id: f16174730ad20249
+        token:
+          type: string
+          minLength: 1
+          maxLength: 1024
+          pattern: ^[A-Za-z0-9_:-]+$
+      required:
+      - platform
+      - token
     Error:
       type: object
       description: 'Documents the error body. `fields` is added in get_fields: Serializer
@@ -1312,6 +1609,15 @@ components:
       - id
       - kind
       - title
+    MarkAllReadRequest:
+      type: object
+      properties:
+        created_until:
+          type: string
+          format: date-time
+          description: created_at of the newest notification that the user saw.
+      required:
+      - created_until
     Me:
       type: object
       properties:
@@ -1448,6 +1754,93 @@ components:
       - family_id
       - family_name
       - member_id
+    Notification:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        member_id:
+          type: string
+          format: uuid
+          readOnly: true
+        actor_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        category:
+          enum:
+          - calendar
+          - tasks
+          - rewards
+          - chat
+          - health
+          - safety
+          - family
+          type: string
+          x-spec-enum-id: 6f68564b5969410a
+        type:
+          type: string
+          maxLength: 60
+        params:
+          type: object
+          additionalProperties: {}
+          readOnly: true
+        ref_id:
+          type: string
+          format: uuid
+        read_at:
+          type: string
+          format: date-time
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - actor_id
+      - category
+      - created_at
+      - id
+      - member_id
+      - params
+      - read_at
+      - ref_id
+      - type
+    NotificationSettings:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        calendar_enabled:
+          type: boolean
+        tasks_enabled:
+          type: boolean
+        rewards_enabled:
+          type: boolean
+        chat_enabled:
+          type: boolean
+        health_enabled:
+          type: boolean
+        safety_enabled:
+          type: boolean
+        family_enabled:
+          type: boolean
+      required:
+      - calendar_enabled
+      - chat_enabled
+      - family_enabled
+      - health_enabled
+      - id
+      - rewards_enabled
+      - safety_enabled
+      - tasks_enabled
     PaginatedInviteList:
       type: object
       properties:
@@ -1494,6 +1887,32 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Member'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedNotificationList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedNotificationSettingsList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/NotificationSettings'
         next_cursor:
           type: string
           nullable: true
@@ -1560,6 +1979,25 @@ components:
           - es
           type: string
           x-spec-enum-id: 7fb36b0cb8d1da93
+    PatchedNotificationSettingsRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        calendar_enabled:
+          type: boolean
+        tasks_enabled:
+          type: boolean
+        rewards_enabled:
+          type: boolean
+        chat_enabled:
+          type: boolean
+        health_enabled:
+          type: boolean
+        safety_enabled:
+          type: boolean
+        family_enabled:
+          type: boolean
     Permissions:
       type: object
       properties:
@@ -1626,6 +2064,14 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Invite'
+        notifications:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+        notification-settings:
+          type: array
+          items:
+            $ref: '#/components/schemas/NotificationSettings'
     TierLimits:
       type: object
       properties:
