@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from porchlight.media import views
+
+urlpatterns = [
+    path("api/v1/media", views.MediaUploadView.as_view()),
+    path("api/v1/media/<uuid:key>", views.MediaView.as_view()),
+]
