@@ -1180,6 +1180,70 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/v1/media:
+    post:
+      operationId: media_create
+      tags:
+      - media
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/MediaRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Media'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/media/{key}:
+    get:
+      operationId: media_retrieve
+      parameters:
+      - in: path
+        name: key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: size
+        schema:
+          enum:
+          - full
+          - thumbnail
+          type: string
+          x-spec-enum-id: 1934a75761ee1e9f
+          default: full
+          minLength: 1
+      tags:
+      - media
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     AcceptInviteRequest:
@@ -1658,6 +1722,32 @@ components:
       - locale
       - memberships
       - username
+    Media:
+      type: object
+      properties:
+        key:
+          type: string
+          format: uuid
+      required:
+      - key
+    MediaRequest:
+      type: object
+      properties:
+        key:
+          type: string
+          format: uuid
+        family_id:
+          type: string
+          format: uuid
+          writeOnly: true
+        file:
+          type: string
+          format: binary
+          writeOnly: true
+      required:
+      - family_id
+      - file
+      - key
     Member:
       type: object
       description: permissions, birth_year and points_balance are null except for
