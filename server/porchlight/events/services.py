@@ -1,0 +1,142 @@
+from copy import copy
+from datetime import date, timedelta
+from typing import Any
+
+from django.utils.translation import gettext as _
+
+from porchlight.core.errors import ConflictError, NotFoundError
+from porchlight.events.models import MAX_EXCLUDED_DATE_COUNT, Event, EventCategory, Recurrence
+from porchlight.events.serializers import Scope
+from porchlight.families.models import PARENT_ROLES, Member, Role
+from porchlight.families.roles import require_parent, require_role
+from porchlight.sync.writes import FamilyWrite
+
+AUTHOR_ROLES = (*PARENT_ROLES, Role.ADULT)
+
+
+def require_event_editor(event: Event, actor: Member) -> None:
+    if actor.role != Role.ADULT or event.created_by_id != actor.id:
+        require_parent(actor)
+
+
+def create_event(*, write: FamilyWrite, actor: Member, **fields: Any) -> Event:
+    require_role(actor, *AUTHOR_ROLES)
+    event = write.create_record(Event, created_by=actor, **fields)
+    return event
+
+
+def update_event(event: Event, *, write: FamilyWrite, actor: Member, **fields: Any) -> None:
+    require_event_editor(event, actor)
+    previous = copy(event)
+    write.update_record(event, **fields)
+    if event.category == EventCategory.HEALTH and previous.category != EventCategory.HEALTH:
+        # The exceptions carry the same title and notes, so they must be hidden with the series.
+        write.update_records(event.exceptions.all(), category=EventCategory.HEALTH)
+
+
+def delete_event(event: Event, *, write: FamilyWrite, actor: Member) -> None:
+    require_event_editor(event, actor)
+    write.delete_record(event)
+
+
+def edit_occurrences(
+    series: Event,
+    *,
+    write: FamilyWrite,
+    actor: Member,
+    occurrence_date: date,
+    scope: str,
+    **fields: Any,
+) -> None:
+    """Replace one occurrence, or it and all later ones, with a new event made of fields."""
+    require_event_editor(series, actor)
+    require_date_in_series(series, occurrence_date)
+    # The author keeps their rights when a parent edits a part of their series.
+    fields["created_by_id"] = series.created_by_id
+    if scope == Scope.THIS:
+        replacement = create_exception(series, occurrence_date, write=write, **fields)
+    else:
+        replacement = split_series(series, occurrence_date, write=write, **fields)
+
+
+def delete_occurrences(
+    series: Event, *, write: FamilyWrite, actor: Member, occurrence_date: date, scope: str
+) -> None:
+    """Delete one occurrence, or it and all later ones, with the exceptions that replaced them."""
+    require_event_editor(series, actor)
+    require_date_in_series(series, occurrence_date)
+    if scope == Scope.THIS:
+        write.delete_records(series.exceptions.filter(original_date=occurrence_date))
+        exclude_date(series, occurrence_date, write=write)
+    else:
+        write.delete_records(series.exceptions.filter(original_date__gte=occurrence_date))
+        end_series_before(series, occurrence_date, write=write)
+
+
+def require_date_in_series(series: Event, occurrence_date: date) -> None:
+    """Answer 404 when another phone has ended the series before occurrence_date."""
+    last_date = series.recurrence_end_date or date.max
+    if series.recurrence == Recurrence.NONE or not (
+        series.first_date <= occurrence_date <= last_date
+    ):
+        raise NotFoundError()
+
+
+def create_exception(
+    series: Event, occurrence_date: date, *, write: FamilyWrite, **fields: Any
+) -> Event:
+    """A later edit of the same occurrence replaces an earlier one, but never undoes a delete."""
+    earlier_exceptions = series.exceptions.filter(original_date=occurrence_date)
+    if occurrence_date in series.excluded_dates and not earlier_exceptions.exists():
+        raise NotFoundError()
+    write.delete_records(earlier_exceptions)
+    exclude_date(series, occurrence_date, write=write)
+    fields.update(recurrence=Recurrence.NONE, excluded_dates=[])
+    return write.create_record(Event, series=series, original_date=occurrence_date, **fields)
+
+
+def split_series(
+    series: Event, occurrence_date: date, *, write: FamilyWrite, **fields: Any
+) -> Event:
+    # The editing phone may not have seen every exclusion yet.
+    later_exclusions = [day for day in series.excluded_dates if day > occurrence_date]
+    fields["excluded_dates"] = sorted({*fields.get("excluded_dates", []), *later_exclusions})
+    successor = write.create_record(Event, **fields)
+    later_exceptions = series.exceptions.filter(original_date__gte=occurrence_date)
+    if successor.category == EventCategory.HEALTH and series.category != EventCategory.HEALTH:
+        write.update_records(later_exceptions, category=EventCategory.HEALTH)
+    write.update_records(later_exceptions, series=successor)
+    end_series_before(series, occurrence_date, write=write)
+    return successor
+
+
+def exclude_date(series: Event, occurrence_date: date, *, write: FamilyWrite) -> None:
+    excluded_dates = sorted({*series.excluded_dates, occurrence_date})
+    if len(excluded_dates) > MAX_EXCLUDED_DATE_COUNT:
+        raise ConflictError(
+            code="too_many_exceptions",
+            message=_("This event has too many single changes. Change this and following instead."),
+        )
+    write.update_record(series, excluded_dates=excluded_dates)
+
+
+def end_series_before(series: Event, occurrence_date: date, *, write: FamilyWrite) -> None:
+    if occurrence_date == series.first_date:
+        write.delete_record(series)
+        return
+    write.update_record(
+        series,
+        recurrence_end_date=occurrence_date - timedelta(days=1),
+        excluded_dates=[day for day in series.excluded_dates if day < occurrence_date],
+    )
+
+
+def purge_health_events(write: FamilyWrite, member: Member) -> None:
+    """Delete the health events of member alone, and take member off those shared with others."""
+    events = Event.objects.filter(
+        family=write.family, category=EventCategory.HEALTH, assignee_ids__contains=[member.id]
+    )
+    write.delete_records(events.filter(assignee_ids=[member.id]))
+    for event in events:
+        other_ids = [assignee_id for assignee_id in event.assignee_ids if assignee_id != member.id]
+        write.update_record(event, assignee_ids=other_ids)
