@@ -52,6 +52,293 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/events:
+    get:
+      operationId: families_events_list
+      description: Single events and series. PATCH and DELETE apply to a whole series.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: from_date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: to_date
+        schema:
+          type: string
+          format: date
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedEventList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: families_events_create
+      description: Single events and series. PATCH and DELETE apply to a whole series.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EventRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/events/{id}:
+    get:
+      operationId: families_events_retrieve
+      description: Single events and series. PATCH and DELETE apply to a whole series.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: families_events_partial_update
+      description: Single events and series. PATCH and DELETE apply to a whole series.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedEventRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: families_events_destroy
+      description: Single events and series. PATCH and DELETE apply to a whole series.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/events/{id}/delete-occurrences:
+    post:
+      operationId: families_events_delete_occurrences_create
+      description: Single events and series. PATCH and DELETE apply to a whole series.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeleteOccurrencesRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/events/{id}/edit-occurrences:
+    post:
+      operationId: families_events_edit_occurrences_create
+      description: Single events and series. PATCH and DELETE apply to a whole series.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EditOccurrencesRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/v1/families/{family_id}/invites:
     get:
       operationId: families_invites_list
@@ -1301,6 +1588,21 @@ components:
       - id
       - name
       - time_zone
+    DeleteOccurrencesRequest:
+      type: object
+      properties:
+        occurrence_date:
+          type: string
+          format: date
+        scope:
+          enum:
+          - this
+          - following
+          type: string
+          x-spec-enum-id: a37ee489e9551b67
+      required:
+      - occurrence_date
+      - scope
     DeviceRequest:
       type: object
       properties:
@@ -1318,6 +1620,124 @@ components:
       required:
       - platform
       - token
+    EditOccurrencesRequest:
+      type: object
+      description: The occurrences to replace, and the new event that replaces them.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        location:
+          type: string
+          maxLength: 200
+        notes:
+          type: string
+          maxLength: 5000
+        category:
+          enum:
+          - general
+          - school
+          - health
+          type: string
+          x-spec-enum-id: 3cecf434ade0b4b5
+        assignee_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        reminder_minutes:
+          type: integer
+          maximum: 40320
+          minimum: 0
+          nullable: true
+        all_day:
+          type: boolean
+        start_at:
+          type: string
+          format: date-time
+          nullable: true
+        end_at:
+          type: string
+          format: date-time
+          nullable: true
+        time_zone:
+          type: string
+          minLength: 1
+          description: Defaults to the family's zone.
+          maxLength: 64
+        start_date:
+          type: string
+          format: date
+          nullable: true
+        end_date:
+          type: string
+          format: date
+          nullable: true
+        recurrence:
+          enum:
+          - none
+          - daily
+          - weekly
+          - monthly
+          - yearly
+          type: string
+          x-spec-enum-id: c4d4b59153afb43a
+        recurrence_interval:
+          type: integer
+          maximum: 99
+          minimum: 1
+        recurrence_weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          maxItems: 7
+        recurrence_week_of_month:
+          enum:
+          - 1
+          - 2
+          - 3
+          - 4
+          - -1
+          - null
+          type: integer
+          x-spec-enum-id: 5ec1100b79811211
+          nullable: true
+        recurrence_day_of_month:
+          type: integer
+          maximum: 31
+          minimum: 1
+          nullable: true
+        recurrence_end_date:
+          type: string
+          format: date
+          nullable: true
+        excluded_dates:
+          type: array
+          items:
+            type: string
+            format: date
+          maxItems: 2000
+        occurrence_date:
+          type: string
+          format: date
+        scope:
+          enum:
+          - this
+          - following
+          type: string
+          x-spec-enum-id: a37ee489e9551b67
+      required:
+      - id
+      - occurrence_date
+      - scope
+      - title
     Error:
       type: object
       description: 'Documents the error body. `fields` is added in get_fields: Serializer
@@ -1337,6 +1757,255 @@ components:
       required:
       - code
       - message
+    Event:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 120
+        location:
+          type: string
+          maxLength: 200
+        notes:
+          type: string
+          maxLength: 5000
+        category:
+          enum:
+          - general
+          - school
+          - health
+          type: string
+          x-spec-enum-id: 3cecf434ade0b4b5
+        assignee_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        reminder_minutes:
+          type: integer
+          maximum: 40320
+          minimum: 0
+          nullable: true
+        all_day:
+          type: boolean
+        start_at:
+          type: string
+          format: date-time
+          nullable: true
+        end_at:
+          type: string
+          format: date-time
+          nullable: true
+        time_zone:
+          type: string
+          description: Defaults to the family's zone.
+          maxLength: 64
+        start_date:
+          type: string
+          format: date
+          nullable: true
+        end_date:
+          type: string
+          format: date
+          nullable: true
+        recurrence:
+          enum:
+          - none
+          - daily
+          - weekly
+          - monthly
+          - yearly
+          type: string
+          x-spec-enum-id: c4d4b59153afb43a
+        recurrence_interval:
+          type: integer
+          maximum: 99
+          minimum: 1
+        recurrence_weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          maxItems: 7
+        recurrence_week_of_month:
+          enum:
+          - 1
+          - 2
+          - 3
+          - 4
+          - -1
+          - null
+          type: integer
+          x-spec-enum-id: 5ec1100b79811211
+          nullable: true
+        recurrence_day_of_month:
+          type: integer
+          maximum: 31
+          minimum: 1
+          nullable: true
+        recurrence_end_date:
+          type: string
+          format: date
+          nullable: true
+        excluded_dates:
+          type: array
+          items:
+            type: string
+            format: date
+          maxItems: 2000
+        series_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        original_date:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        created_by_id:
+          type: string
+          format: uuid
+          readOnly: true
+      required:
+      - all_day
+      - assignee_ids
+      - category
+      - created_by_id
+      - end_at
+      - end_date
+      - excluded_dates
+      - id
+      - location
+      - notes
+      - original_date
+      - recurrence
+      - recurrence_day_of_month
+      - recurrence_end_date
+      - recurrence_interval
+      - recurrence_week_of_month
+      - recurrence_weekdays
+      - reminder_minutes
+      - series_id
+      - start_at
+      - start_date
+      - time_zone
+      - title
+    EventRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        location:
+          type: string
+          maxLength: 200
+        notes:
+          type: string
+          maxLength: 5000
+        category:
+          enum:
+          - general
+          - school
+          - health
+          type: string
+          x-spec-enum-id: 3cecf434ade0b4b5
+        assignee_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        reminder_minutes:
+          type: integer
+          maximum: 40320
+          minimum: 0
+          nullable: true
+        all_day:
+          type: boolean
+        start_at:
+          type: string
+          format: date-time
+          nullable: true
+        end_at:
+          type: string
+          format: date-time
+          nullable: true
+        time_zone:
+          type: string
+          minLength: 1
+          description: Defaults to the family's zone.
+          maxLength: 64
+        start_date:
+          type: string
+          format: date
+          nullable: true
+        end_date:
+          type: string
+          format: date
+          nullable: true
+        recurrence:
+          enum:
+          - none
+          - daily
+          - weekly
+          - monthly
+          - yearly
+          type: string
+          x-spec-enum-id: c4d4b59153afb43a
+        recurrence_interval:
+          type: integer
+          maximum: 99
+          minimum: 1
+        recurrence_weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          maxItems: 7
+        recurrence_week_of_month:
+          enum:
+          - 1
+          - 2
+          - 3
+          - 4
+          - -1
+          - null
+          type: integer
+          x-spec-enum-id: 5ec1100b79811211
+          nullable: true
+        recurrence_day_of_month:
+          type: integer
+          maximum: 31
+          minimum: 1
+          nullable: true
+        recurrence_end_date:
+          type: string
+          format: date
+          nullable: true
+        excluded_dates:
+          type: array
+          items:
+            type: string
+            format: date
+          maxItems: 2000
+      required:
+      - id
+      - title
     Family:
       type: object
       description: The base of synced records. The client supplies the id. context["member"]
@@ -1931,6 +2600,19 @@ components:
       - rewards_enabled
       - safety_enabled
       - tasks_enabled
+    PaginatedEventList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Event'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
     PaginatedInviteList:
       type: object
       properties:
@@ -2009,6 +2691,108 @@ components:
       required:
       - next_cursor
       - results
+    PatchedEventRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        location:
+          type: string
+          maxLength: 200
+        notes:
+          type: string
+          maxLength: 5000
+        category:
+          enum:
+          - general
+          - school
+          - health
+          type: string
+          x-spec-enum-id: 3cecf434ade0b4b5
+        assignee_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        reminder_minutes:
+          type: integer
+          maximum: 40320
+          minimum: 0
+          nullable: true
+        all_day:
+          type: boolean
+        start_at:
+          type: string
+          format: date-time
+          nullable: true
+        end_at:
+          type: string
+          format: date-time
+          nullable: true
+        time_zone:
+          type: string
+          minLength: 1
+          description: Defaults to the family's zone.
+          maxLength: 64
+        start_date:
+          type: string
+          format: date
+          nullable: true
+        end_date:
+          type: string
+          format: date
+          nullable: true
+        recurrence:
+          enum:
+          - none
+          - daily
+          - weekly
+          - monthly
+          - yearly
+          type: string
+          x-spec-enum-id: c4d4b59153afb43a
+        recurrence_interval:
+          type: integer
+          maximum: 99
+          minimum: 1
+        recurrence_weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          maxItems: 7
+        recurrence_week_of_month:
+          enum:
+          - 1
+          - 2
+          - 3
+          - 4
+          - -1
+          - null
+          type: integer
+          x-spec-enum-id: 5ec1100b79811211
+          nullable: true
+        recurrence_day_of_month:
+          type: integer
+          maximum: 31
+          minimum: 1
+          nullable: true
+        recurrence_end_date:
+          type: string
+          format: date
+          nullable: true
+        excluded_dates:
+          type: array
+          items:
+            type: string
+            format: date
+          maxItems: 2000
     PatchedListItemRequest:
       type: object
       description: The base of synced records. The client supplies the id. context["member"]
@@ -2130,6 +2914,10 @@ components:
       type: object
       description: Records by collection name. A delta omits collections without changes.
       properties:
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/Event'
         lists:
           type: array
           items:
