@@ -48,9 +48,11 @@ class ListItemSerializer(RecordSerializer):
 
 
 class ItemSuggestionSerializer(RecordSerializer):
+    list_id = serializers.UUIDField(read_only=True, allow_null=True)
+
     class Meta:
         model = ItemSuggestion
-        fields = ["id", "name", "aisle", "use_count", "last_used_at"]
+        fields = ["id", "list_id", "name", "aisle", "use_count", "last_used_at"]
 
 
 class CheckSerializer(serializers.Serializer):

@@ -11,7 +11,7 @@ import { Chip, ChipScroller, IconButton, Notice, TextInput } from '@/components'
 import { foldText } from '@/lib/text';
 import { MAX_TITLE_LENGTH } from '@/lib/validation';
 import { useDraft } from '@/store/drafts';
-import { useRecords } from '@/store/records';
+import { useRecords, useTable } from '@/store/records';
 import { createStyles, spacing } from '@/theme';
 
 const MAX_PASTED_ITEM_COUNT = 200;
@@ -24,7 +24,13 @@ export function ItemComposer({ list, items }: { list: List; items: readonly List
   const isShopping = list.kind === 'shopping';
 
   const suggestionRecords = useRecords('item-suggestions');
-  const suggestionIndex = useMemo(() => indexSuggestions(suggestionRecords), [suggestionRecords]);
+  const lists = useTable('lists');
+  const suggestionIndex = useMemo(() => {
+    // A restricted list's items, such as presents, are suggested on no other list.
+    const isUsable = (listId: string | null) =>
+      listId === null || listId === list.id || lists.get(listId)?.is_family_visible;
+    return indexSuggestions(suggestionRecords.filter(({ list_id }) => isUsable(list_id)));
+  }, [suggestionRecords, lists, list.id]);
   const listedNames = useMemo(() => new Set(items.map(({ name }) => foldText(name))), [items]);
   const typedItems = parseQuickEntry(text, { hasQuantities: isShopping });
   const [typedItem = { name: '', quantity: '' }] = typedItems;

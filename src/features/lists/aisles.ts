@@ -56,7 +56,7 @@ const KEYWORDS: [Aisle, string][] = [
   ],
   [
     'produce',
-    'apple banana orange lemon grape strawberries berries pear avocado tomato potato onion garlic ' +
+    'apple banana orange lemon lime grape strawberries berries pear avocado tomato potato onion garlic ' +
       'carrot cucumber pepper lettuce salad spinach broccoli mushroom apfel banane zitrone traube ' +
       'erdbeere birne tomate kartoffel zwiebel knoblauch karotte gurke paprika salat jabuka ' +
       'jabuke limun narandze jagode paradajz krompir luk mrkva krastavac salata kupus manzana ' +

@@ -1,0 +1,48 @@
+/** Exports the production bundles, checks that they hold nothing from dev/, and prints their size. */
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+type Metadata = Record<string, { bundle: string; assets: { path: string }[] }>;
+
+const outputDirectory = mkdtempSync(path.join(tmpdir(), 'porchlight-export-'));
+
+function readJson<T>(file: string): T {
+  return JSON.parse(readFileSync(path.join(outputDirectory, file), 'utf8'));
+}
+
+function getMegabytes(files: string[]): string {
+  const sizes = [...new Set(files)].map((file) => statSync(path.join(outputDirectory, file)).size);
+  return (sizes.reduce((sum, size) => sum + size, 0) / 1e6).toFixed(2);
+}
+
+try {
+  // Hermes ships no bytecode compiler for Linux on Arm.
+  const flags = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+  execFileSync(
+    'npx',
+    ['expo', 'export', '--source-maps', '--output-dir', outputDirectory, ...flags],
+    {
+      env: { ...process.env, API_URL: 'https://porchlight.example.com' },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
+  const { fileMetadata } = readJson<{ fileMetadata: Metadata }>('metadata.json');
+  for (const [platform, { bundle, assets }] of Object.entries(fileMetadata)) {
+    const { sources } = readJson<{ sources: string[] }>(`${bundle}.map`);
+    const projectSources = sources.filter((source) => !source.includes('node_modules'));
+    if (!projectSources.some((source) => source.endsWith('src/App.tsx'))) {
+      throw new Error(`The ${platform} source map does not list src/App.tsx`);
+    }
+    const devSources = projectSources.filter((source) => /(^|\/)dev\//.test(source));
+    if (devSources.length > 0)
+      throw new Error(`The ${platform} bundle holds ${devSources.join(', ')}`);
+    const assetPaths = assets.map((asset) => asset.path);
+    console.log(
+      `${platform}: bundle ${getMegabytes([bundle])} MB, assets ${getMegabytes(assetPaths)} MB`,
+    );
+  }
+} finally {
+  rmSync(outputDirectory, { recursive: true });
+}
