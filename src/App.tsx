@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { configureSession } from '@/lib/session';
 import { CrashScreen } from '@/navigation/CrashScreen';
+import { FEATURES } from '@/navigation/features';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { sessionListener } from '@/navigation/sessionLifecycle';
 import { configureServices, type Services } from '@/platform/services';
@@ -19,6 +20,7 @@ import { ThemeProvider } from '@/theme/ThemeProvider';
 export function createApp(services: Services, overlay?: ReactNode): ComponentType {
   configureServices(services);
   configureSession(sessionListener);
+  for (const feature of FEATURES) feature.configure?.();
   services.network.subscribe((isConnected) => useConnection.setState({ isConnected }));
 
   return function App() {

@@ -60,6 +60,8 @@ export interface Feature {
   reminderSources?: ReminderSource[];
   /** By notification type, such as `task_assigned`. */
   notificationPresenters?: Record<string, NotificationPresenter>;
+  /** Runs once, before any render, to attach background task handlers. */
+  configure?(): void;
   /** Runs while a user is signed in and the UI is mounted. Returns its stop function. */
   start?(features: readonly Feature[]): () => void;
   /** Erases what the feature keeps outside the family's storage prefix. */

@@ -6,13 +6,15 @@ import { useReplica } from './records';
 import { getServices } from '@/platform/services';
 
 /** Text that survives leaving the screen and closing the app. It is erased with the family. */
-export function useDraft(name: string): [string, (text: string) => void] {
+export function useDraft(
+  name: string,
+): [text: string, setText: (text: string) => void, isLoaded: boolean] {
   const key = `${useReplica().storagePrefix}draft/${name}`;
   const [draft, setDraft] = useState<{ key: string; text: string } | null>(null);
 
   useEffect(() => {
     void AsyncStorage.getItem(key).then((stored) => {
-      if (stored) setDraft((current) => (current?.key === key ? current : { key, text: stored }));
+      setDraft((current) => (current?.key === key ? current : { key, text: stored ?? '' }));
     });
   }, [key]);
 
@@ -25,5 +27,6 @@ export function useDraft(name: string): [string, (text: string) => void] {
     [key],
   );
 
-  return [draft?.key === key ? draft.text : '', setText];
+  const isLoaded = draft?.key === key;
+  return [isLoaded ? draft.text : '', setText, isLoaded];
 }

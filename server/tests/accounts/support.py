@@ -35,9 +35,14 @@ def request_authorization(client, user, **overrides):
     return {name: values[0] for name, values in parse_qs(urlsplit(location).query).items()}
 
 
+def post_oauth_form(client, endpoint, fields):
+    body = urlencode({**CLIENT, **fields})
+    return client.post(f"/oauth/{endpoint}", body, "application/x-www-form-urlencoded")
+
+
 def exchange_code(client, code, verifier=VERIFIER):
     body = {"grant_type": "authorization_code", "code": code, "redirect_uri": REDIRECT_URI}
-    return client.post("/oauth/token", {**CLIENT, **body, "code_verifier": verifier})
+    return post_oauth_form(client, "token", {**body, "code_verifier": verifier})
 
 
 def sign_in(client, user):
@@ -46,11 +51,11 @@ def sign_in(client, user):
 
 def refresh_tokens(client, tokens):
     body = {"grant_type": "refresh_token", "refresh_token": tokens["refresh_token"]}
-    return client.post("/oauth/token", {**CLIENT, **body})
+    return post_oauth_form(client, "token", body)
 
 
 def revoke_tokens(client, tokens):
-    client.post("/oauth/revoke", {**CLIENT, "token": tokens["refresh_token"]})
+    post_oauth_form(client, "revoke", {"token": tokens["refresh_token"]})
 
 
 def get_me_status(client, tokens):

@@ -35,6 +35,8 @@ interface EditorScreenProps<Values extends FieldValues> {
   deleteAction?: { label: string; onDelete(): unknown };
   /** Replaces the default of going back after a save or delete. */
   onFinished?(): void;
+  /** Runs when the user confirms that their changes may be discarded. */
+  onDiscard?(): void;
   children: ReactNode;
 }
 
@@ -47,15 +49,17 @@ export function EditorScreen<Values extends FieldValues>(props: EditorScreenProp
   const phase = useRef<'editing' | 'finishing'>('editing');
 
   usePreventRemove(isDirty, async ({ data }) => {
-    const canLeave =
-      phase.current === 'finishing' ||
-      (await askConfirmation({
+    if (phase.current === 'editing') {
+      const isConfirmed = await askConfirmation({
         title: t('common.discardTitle'),
         confirmLabel: t('common.discard'),
         cancelLabel: t('common.keepEditing'),
         isDestructive: true,
-      }));
-    if (canLeave) navigation.dispatch(data.action);
+      });
+      if (!isConfirmed) return;
+      props.onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   async function finishEditing(action: () => unknown): Promise<void> {

@@ -10,13 +10,14 @@ export interface HttpRequest {
   method: string;
   path: string;
   headers?: Record<string, string>;
-  body?: string;
+  body?: string | FormData;
+  timeoutMs?: number;
 }
 
-async function fetchText({ method, path, headers, body }: HttpRequest) {
+async function fetchText({ method, path, headers, body, timeoutMs }: HttpRequest) {
   if (!useConnection.getState().isConnected) throw new NetworkError('The phone is offline');
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  const timer = setTimeout(() => controller.abort(), timeoutMs ?? REQUEST_TIMEOUT_MS);
   try {
     const response = await fetch(getServices().apiUrl + path, {
       method: method.toUpperCase(),

@@ -10,12 +10,17 @@ OAUTH2_PROVIDER = {
     "REFRESH_TOKEN_EXPIRE_SECONDS": 180 * DAY_SECONDS,
     # A phone that lost a refresh response may retry until it uses the successor token.
     "REFRESH_TOKEN_GRACE_PERIOD_SECONDS": 30 * DAY_SECONDS,
+    "REFRESH_TOKEN_REUSE_PROTECTION": True,
     "PKCE_REQUIRED": True,
+    "COMPLIANT_BCP_RFC9700_ACCESS_TOKEN_TRANSPORT": True,
     "COMPLIANT_BCP_RFC9700_PKCE_METHOD": True,
     "COMPLIANT_BCP_RFC9700_IMPLICIT_GRANT": True,
     "COMPLIANT_BCP_RFC9700_PASSWORD_GRANT": True,
     "COMPLIANT_BCP_RFC9700_AUTHZ_RESPONSE_ISS": True,
 }
+
+# The toolkit can hash stored tokens only without a grace period, which must resend a token.
+SILENCED_SYSTEM_CHECKS = ["oauth2_provider.W006"]
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["porchlight.accounts.authentication.BearerAuthentication"],
