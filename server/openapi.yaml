@@ -2119,6 +2119,11 @@ components:
         id:
           type: string
           format: uuid
+        list_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
         name:
           type: string
           maxLength: 120
@@ -2148,6 +2153,7 @@ components:
       - aisle
       - id
       - last_used_at
+      - list_id
       - name
       - use_count
     Limits:
