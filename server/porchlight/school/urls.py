@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from porchlight.school import views
+from porchlight.sync.viewsets import build_collection_urls
 
-urlpatterns: list[URLPattern] = []
+urlpatterns = build_collection_urls(
+    views.SchoolPeriodViewSet,
+    views.GradeViewSet,
+    views.SchoolContactViewSet,
+    views.SchoolNoteViewSet,
+)
