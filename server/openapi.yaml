@@ -52,6 +52,164 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/dose-logs:
+    get:
+      operationId: families_dose_logs_list
+      description: Reports that a dose was taken. A member's second report of a dose
+        returns their first.
+      parameters:
+      - in: query
+        name: before
+        schema:
+          type: string
+          format: date
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: health_item_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDoseLogList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: families_dose_logs_create
+      description: Reports that a dose was taken. A member's second report of a dose
+        returns their first.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DoseLogRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/dose-logs/{id}:
+    get:
+      operationId: families_dose_logs_retrieve
+      description: Reports that a dose was taken. A member's second report of a dose
+        returns their first.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DoseLog'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: families_dose_logs_destroy
+      description: Reports that a dose was taken. A member's second report of a dose
+        returns their first.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/v1/families/{family_id}/events:
     get:
       operationId: families_events_list
@@ -324,6 +482,380 @@ paths:
             schema:
               $ref: '#/components/schemas/EditOccurrencesRequest'
         required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/grades:
+    get:
+      operationId: families_grades_list
+      description: A child's grades. The value is free text.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedGradeList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: families_grades_create
+      description: A child's grades. The value is free text.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GradeRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/grades/{id}:
+    get:
+      operationId: families_grades_retrieve
+      description: A child's grades. The value is free text.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Grade'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: families_grades_partial_update
+      description: A child's grades. The value is free text.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedGradeRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: families_grades_destroy
+      description: A child's grades. The value is free text.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/health-items:
+    get:
+      operationId: families_health_items_list
+      description: Medications, allergies, vaccinations and appointments.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedHealthItemList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: families_health_items_create
+      description: Medications, allergies, vaccinations and appointments.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HealthItemRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/health-items/{id}:
+    get:
+      operationId: families_health_items_retrieve
+      description: Medications, allergies, vaccinations and appointments.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HealthItem'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: families_health_items_partial_update
+      description: Medications, allergies, vaccinations and appointments.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedHealthItemRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: families_health_items_destroy
+      description: Medications, allergies, vaccinations and appointments.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
       security:
       - bearer: []
       responses:
@@ -1362,6 +1894,567 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/school-contacts:
+    get:
+      operationId: families_school_contacts_list
+      description: Teachers and offices of a child's school.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSchoolContactList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: families_school_contacts_create
+      description: Teachers and offices of a child's school.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SchoolContactRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/school-contacts/{id}:
+    get:
+      operationId: families_school_contacts_retrieve
+      description: Teachers and offices of a child's school.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SchoolContact'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: families_school_contacts_partial_update
+      description: Teachers and offices of a child's school.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSchoolContactRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: families_school_contacts_destroy
+      description: Teachers and offices of a child's school.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/school-notes:
+    get:
+      operationId: families_school_notes_list
+      description: Notes about a child's school.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSchoolNoteList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: families_school_notes_create
+      description: Notes about a child's school.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SchoolNoteRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/school-notes/{id}:
+    get:
+      operationId: families_school_notes_retrieve
+      description: Notes about a child's school.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SchoolNote'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: families_school_notes_partial_update
+      description: Notes about a child's school.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSchoolNoteRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: families_school_notes_destroy
+      description: Notes about a child's school.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/school-periods:
+    get:
+      operationId: families_school_periods_list
+      description: The lessons of a child's weekly timetable.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSchoolPeriodList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: families_school_periods_create
+      description: The lessons of a child's weekly timetable.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SchoolPeriodRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/school-periods/{id}:
+    get:
+      operationId: families_school_periods_retrieve
+      description: The lessons of a child's weekly timetable.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SchoolPeriod'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: families_school_periods_partial_update
+      description: The lessons of a child's weekly timetable.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSchoolPeriodRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: families_school_periods_destroy
+      description: The lessons of a child's weekly timetable.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/v1/families/{family_id}/sync:
     get:
       operationId: families_sync_retrieve
@@ -1620,6 +2713,68 @@ components:
       required:
       - platform
       - token
+    DoseLog:
+      type: object
+      description: 'scheduled_time need not be in the schedule: a queued mark may
+        predate an edit.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        health_item_id:
+          type: string
+          format: uuid
+        scheduled_date:
+          type: string
+          format: date
+        scheduled_time:
+          type: string
+          format: time
+        scheduled_at:
+          type: string
+          format: date-time
+          readOnly: true
+        taken_at:
+          type: string
+          format: date-time
+        marked_by_id:
+          type: string
+          format: uuid
+          readOnly: true
+      required:
+      - health_item_id
+      - id
+      - marked_by_id
+      - scheduled_at
+      - scheduled_date
+      - scheduled_time
+      - taken_at
+    DoseLogRequest:
+      type: object
+      description: 'scheduled_time need not be in the schedule: a queued mark may
+        predate an edit.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        health_item_id:
+          type: string
+          format: uuid
+        scheduled_date:
+          type: string
+          format: date
+        scheduled_time:
+          type: string
+          format: time
+        taken_at:
+          type: string
+          format: date-time
+      required:
+      - health_item_id
+      - id
+      - scheduled_date
+      - scheduled_time
+      - taken_at
     EditOccurrencesRequest:
       type: object
       description: The occurrences to replace, and the new event that replaces them.
@@ -2054,6 +3209,209 @@ components:
       - tier_expires_at
       - tier_limits
       - time_zone
+    Grade:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        child_id:
+          type: string
+          format: uuid
+        subject:
+          type: string
+          maxLength: 60
+        value:
+          type: string
+          maxLength: 20
+        graded_on:
+          type: string
+          format: date
+        note:
+          type: string
+          maxLength: 500
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - child_id
+      - created_at
+      - graded_on
+      - id
+      - note
+      - subject
+      - value
+    GradeRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        child_id:
+          type: string
+          format: uuid
+        subject:
+          type: string
+          minLength: 1
+          maxLength: 60
+        value:
+          type: string
+          minLength: 1
+          maxLength: 20
+        graded_on:
+          type: string
+          format: date
+        note:
+          type: string
+          maxLength: 500
+      required:
+      - child_id
+      - graded_on
+      - id
+      - subject
+      - value
+    HealthItem:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        member_id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - medication
+          - allergy
+          - vaccination
+          - appointment
+          type: string
+          x-spec-enum-id: 5e53d6cebc2c5c67
+        name:
+          type: string
+          maxLength: 120
+        details:
+          type: string
+          maxLength: 2000
+        date:
+          type: string
+          format: date
+          nullable: true
+        end_date:
+          type: string
+          format: date
+          nullable: true
+        schedule_times:
+          type: array
+          items:
+            type: string
+            format: time
+          maxItems: 12
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          description: 'ISO weekdays: 1 is Monday and 7 is Sunday.'
+          maxItems: 7
+          minItems: 1
+        time:
+          type: string
+          format: time
+          nullable: true
+        reminder_minutes:
+          type: integer
+          maximum: 10080
+          minimum: 0
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - date
+      - details
+      - end_date
+      - id
+      - member_id
+      - name
+      - reminder_minutes
+      - schedule_times
+      - time
+      - type
+      - weekdays
+    HealthItemRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        member_id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - medication
+          - allergy
+          - vaccination
+          - appointment
+          type: string
+          x-spec-enum-id: 5e53d6cebc2c5c67
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        details:
+          type: string
+          maxLength: 2000
+        date:
+          type: string
+          format: date
+          nullable: true
+        end_date:
+          type: string
+          format: date
+          nullable: true
+        schedule_times:
+          type: array
+          items:
+            type: string
+            format: time
+          maxItems: 12
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          description: 'ISO weekdays: 1 is Monday and 7 is Sunday.'
+          maxItems: 7
+          minItems: 1
+        time:
+          type: string
+          format: time
+          nullable: true
+        reminder_minutes:
+          type: integer
+          maximum: 10080
+          minimum: 0
+          nullable: true
+      required:
+      - id
+      - member_id
+      - name
+      - type
     Invite:
       type: object
       description: The base of synced records. The client supplies the id. context["member"]
@@ -2606,6 +3964,19 @@ components:
       - rewards_enabled
       - safety_enabled
       - tasks_enabled
+    PaginatedDoseLogList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DoseLog'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
     PaginatedEventList:
       type: object
       properties:
@@ -2613,6 +3984,32 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Event'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedGradeList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Grade'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedHealthItemList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/HealthItem'
         next_cursor:
           type: string
           nullable: true
@@ -2691,6 +4088,45 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/NotificationSettings'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedSchoolContactList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SchoolContact'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedSchoolNoteList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SchoolNote'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedSchoolPeriodList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SchoolPeriod'
         next_cursor:
           type: string
           nullable: true
@@ -2799,6 +4235,69 @@ components:
             type: string
             format: date
           maxItems: 2000
+    PatchedGradeRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        subject:
+          type: string
+          minLength: 1
+          maxLength: 60
+        value:
+          type: string
+          minLength: 1
+          maxLength: 20
+        graded_on:
+          type: string
+          format: date
+        note:
+          type: string
+          maxLength: 500
+    PatchedHealthItemRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        details:
+          type: string
+          maxLength: 2000
+        date:
+          type: string
+          format: date
+          nullable: true
+        end_date:
+          type: string
+          format: date
+          nullable: true
+        schedule_times:
+          type: array
+          items:
+            type: string
+            format: time
+          maxItems: 12
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          description: 'ISO weekdays: 1 is Monday and 7 is Sunday.'
+          maxItems: 7
+          minItems: 1
+        time:
+          type: string
+          format: time
+          nullable: true
+        reminder_minutes:
+          type: integer
+          maximum: 10080
+          minimum: 0
+          nullable: true
     PatchedListItemRequest:
       type: object
       description: The base of synced records. The client supplies the id. context["member"]
@@ -2878,6 +4377,64 @@ components:
           type: boolean
         family_enabled:
           type: boolean
+    PatchedSchoolContactRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        description:
+          type: string
+          maxLength: 120
+        phone:
+          type: string
+          maxLength: 30
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+    PatchedSchoolNoteRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        body:
+          type: string
+          maxLength: 5000
+    PatchedSchoolPeriodRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        weekday:
+          type: integer
+          maximum: 7
+          minimum: 1
+          description: 'ISO weekday: 1 is Monday and 7 is Sunday.'
+        start_time:
+          type: string
+          format: time
+        end_time:
+          type: string
+          format: time
+          nullable: true
+        subject:
+          type: string
+          minLength: 1
+          maxLength: 60
+        room:
+          type: string
+          maxLength: 40
     Permissions:
       type: object
       properties:
@@ -2894,6 +4451,199 @@ components:
       - health_visible
       - safety_enabled
       - school_visible
+    SchoolContact:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        child_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        description:
+          type: string
+          maxLength: 120
+        phone:
+          type: string
+          maxLength: 30
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+      required:
+      - child_id
+      - description
+      - email
+      - id
+      - name
+      - phone
+    SchoolContactRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        child_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        description:
+          type: string
+          maxLength: 120
+        phone:
+          type: string
+          maxLength: 30
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+      required:
+      - child_id
+      - id
+      - name
+    SchoolNote:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        child_id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 120
+        body:
+          type: string
+          maxLength: 5000
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - body
+      - child_id
+      - created_at
+      - id
+      - title
+    SchoolNoteRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        child_id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        body:
+          type: string
+          maxLength: 5000
+      required:
+      - child_id
+      - id
+      - title
+    SchoolPeriod:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        child_id:
+          type: string
+          format: uuid
+        weekday:
+          type: integer
+          maximum: 7
+          minimum: 1
+          description: 'ISO weekday: 1 is Monday and 7 is Sunday.'
+        start_time:
+          type: string
+          format: time
+        end_time:
+          type: string
+          format: time
+          nullable: true
+        subject:
+          type: string
+          maxLength: 60
+        room:
+          type: string
+          maxLength: 40
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - child_id
+      - created_at
+      - end_time
+      - id
+      - room
+      - start_time
+      - subject
+      - weekday
+    SchoolPeriodRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        child_id:
+          type: string
+          format: uuid
+        weekday:
+          type: integer
+          maximum: 7
+          minimum: 1
+          description: 'ISO weekday: 1 is Monday and 7 is Sunday.'
+        start_time:
+          type: string
+          format: time
+        end_time:
+          type: string
+          format: time
+          nullable: true
+        subject:
+          type: string
+          minLength: 1
+          maxLength: 60
+        room:
+          type: string
+          maxLength: 40
+      required:
+      - child_id
+      - id
+      - start_time
+      - subject
+      - weekday
     Sync:
       type: object
       properties:
@@ -2924,6 +4674,14 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Event'
+        health-items:
+          type: array
+          items:
+            $ref: '#/components/schemas/HealthItem'
+        dose-logs:
+          type: array
+          items:
+            $ref: '#/components/schemas/DoseLog'
         lists:
           type: array
           items:
@@ -2956,6 +4714,22 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/NotificationSettings'
+        school-periods:
+          type: array
+          items:
+            $ref: '#/components/schemas/SchoolPeriod'
+        grades:
+          type: array
+          items:
+            $ref: '#/components/schemas/Grade'
+        school-contacts:
+          type: array
+          items:
+            $ref: '#/components/schemas/SchoolContact'
+        school-notes:
+          type: array
+          items:
+            $ref: '#/components/schemas/SchoolNote'
     TierLimits:
       type: object
       properties:
