@@ -1753,6 +1753,11 @@ paths:
       operationId: families_notifications_list
       description: The caller's inbox.
       parameters:
+      - in: query
+        name: created_before
+        schema:
+          type: string
+          format: date-time
       - name: cursor
         required: false
         in: query

@@ -30,6 +30,10 @@ class NotificationSerializer(RecordSerializer):
         ]
 
 
+class NotificationFilterSerializer(serializers.Serializer):
+    created_before = serializers.DateTimeField(source="created_at__lt", required=False)
+
+
 class NotificationSettingsSerializer(RecordSerializer):
     class Meta:
         model = NotificationSettings

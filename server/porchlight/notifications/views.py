@@ -17,6 +17,7 @@ class NotificationViewSet(CollectionViewSet):
     """The caller's inbox."""
 
     collection = collections.NOTIFICATIONS
+    filter_serializer_class = serializers.NotificationFilterSerializer
 
     @without_body
     @action(detail=True, methods=["post"])

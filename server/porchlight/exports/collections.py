@@ -1,0 +1,3 @@
+from porchlight.sync.registry import Collection
+
+COLLECTIONS: list[Collection] = []

@@ -1,0 +1,6 @@
+export { useSuppressPush, useUnreadCount } from './hooks';
+export { NotificationPermissionNotice } from './NotificationPermissionNotice';
+export { NotificationRow } from './NotificationRow';
+export { ensureNotificationPermission } from './permission';
+export { selectUnreadNotifications } from './selectors';
+export type { Notification } from './types';

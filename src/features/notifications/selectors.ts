@@ -1,0 +1,18 @@
+import type { Notification } from './types';
+
+import { getRecords, type Tables } from '@/lib/sync/records';
+
+export function sortNewestFirst(notifications: readonly Notification[]): Notification[] {
+  return [...notifications].sort(
+    (first, second) => Date.parse(second.created_at) - Date.parse(first.created_at),
+  );
+}
+
+/** Newest first. */
+export function selectUnreadNotifications(tables: Tables): Notification[] {
+  return sortNewestFirst(getRecords(tables, 'notifications').filter(({ read_at }) => !read_at));
+}
+
+export function countUnread(notifications: readonly Notification[]): number {
+  return notifications.filter(({ read_at }) => !read_at).length;
+}
