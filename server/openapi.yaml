@@ -52,6 +52,117 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/direct-message-permissions:
+    get:
+      operationId: families_direct_message_permissions_list
+      description: Whom each child and service worker may message. Parents only.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDirectMessagePermissionList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/direct-message-permissions/{id}:
+    get:
+      operationId: families_direct_message_permissions_retrieve
+      description: Whom each child and service worker may message. Parents only.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DirectMessagePermission'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: families_direct_message_permissions_partial_update
+      description: Whom each child and service worker may message. Parents only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedDirectMessagePermissionRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/v1/families/{family_id}/dose-logs:
     get:
       operationId: families_dose_logs_list
@@ -1637,6 +1748,387 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/messages:
+    get:
+      operationId: families_messages_list
+      description: The messages of visible threads, newest first.
+      parameters:
+      - in: query
+        name: before_sequence
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: thread_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMessageList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: families_messages_create
+      description: The messages of visible threads, newest first.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MessageRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/messages/{id}:
+    get:
+      operationId: families_messages_retrieve
+      description: The messages of visible threads, newest first.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: families_messages_destroy
+      description: The messages of visible threads, newest first.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/messages/read:
+    post:
+      operationId: families_messages_read_create
+      description: Mark a thread as read up to sequence.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadPositionRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/notes:
+    get:
+      operationId: families_notes_list
+      description: The member's own notes, and those shared with them.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNoteList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: families_notes_create
+      description: The member's own notes, and those shared with them.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NoteRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/notes/{id}:
+    get:
+      operationId: families_notes_retrieve
+      description: The member's own notes, and those shared with them.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Note'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: families_notes_partial_update
+      description: The member's own notes, and those shared with them.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedNoteRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: families_notes_destroy
+      description: The member's own notes, and those shared with them.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/v1/families/{family_id}/notification-settings:
     get:
       operationId: families_notification_settings_list
@@ -2493,6 +2985,74 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/threads:
+    get:
+      operationId: families_threads_list
+      description: The family thread and the member's direct threads.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedThreadList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/threads/{id}:
+    get:
+      operationId: families_threads_retrieve
+      description: The family thread and the member's direct threads.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Thread'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/v1/invites/accept:
     post:
       operationId: invites_accept_create
@@ -2718,6 +3278,26 @@ components:
       required:
       - platform
       - token
+    DirectMessagePermission:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        member_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        is_allowed:
+          type: boolean
+      required:
+      - id
+      - is_allowed
+      - member_ids
     DoseLog:
       type: object
       description: 'scheduled_time need not be in the schedule: a queued mark may
@@ -3882,6 +4462,146 @@ components:
       - family_id
       - family_name
       - member_id
+    Message:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        thread_id:
+          type: string
+          format: uuid
+        sender_id:
+          type: string
+          format: uuid
+          readOnly: true
+        sequence:
+          type: integer
+          readOnly: true
+        text:
+          type: string
+          maxLength: 4000
+        image_key:
+          type: string
+          format: uuid
+          nullable: true
+        sent_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - id
+      - image_key
+      - sender_id
+      - sent_at
+      - sequence
+      - text
+      - thread_id
+    MessageRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        thread_id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          maxLength: 4000
+        image_key:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - id
+      - thread_id
+    Note:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        author_id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          maxLength: 120
+        body:
+          type: string
+          maxLength: 20000
+        attachment_keys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10
+        is_family_visible:
+          type: boolean
+        visible_to_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        is_pinned:
+          type: boolean
+        edited_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - attachment_keys
+      - author_id
+      - body
+      - edited_at
+      - id
+      - is_family_visible
+      - is_pinned
+      - title
+      - visible_to_ids
+    NoteRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        body:
+          type: string
+          maxLength: 20000
+        attachment_keys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10
+        is_family_visible:
+          type: boolean
+        visible_to_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        is_pinned:
+          type: boolean
+      required:
+      - id
+      - title
     Notification:
       type: object
       description: The base of synced records. The client supplies the id. context["member"]
@@ -3969,6 +4689,19 @@ components:
       - rewards_enabled
       - safety_enabled
       - tasks_enabled
+    PaginatedDirectMessagePermissionList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DirectMessagePermission'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
     PaginatedDoseLogList:
       type: object
       properties:
@@ -4073,6 +4806,32 @@ components:
       required:
       - next_cursor
       - results
+    PaginatedMessageList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedNoteList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Note'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
     PaginatedNotificationList:
       type: object
       properties:
@@ -4138,6 +4897,26 @@ components:
       required:
       - next_cursor
       - results
+    PaginatedThreadList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Thread'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PatchedDirectMessagePermissionRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        is_allowed:
+          type: boolean
     PatchedEventRequest:
       type: object
       description: The base of synced records. The client supplies the id. context["member"]
@@ -4363,6 +5142,34 @@ components:
           - es
           type: string
           x-spec-enum-id: 7fb36b0cb8d1da93
+    PatchedNoteRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        body:
+          type: string
+          maxLength: 20000
+        attachment_keys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10
+        is_family_visible:
+          type: boolean
+        visible_to_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        is_pinned:
+          type: boolean
     PatchedNotificationSettingsRequest:
       type: object
       description: The base of synced records. The client supplies the id. context["member"]
@@ -4456,6 +5263,22 @@ components:
       - health_visible
       - safety_enabled
       - school_visible
+    ReadPositionRequest:
+      type: object
+      description: A hidden thread answers 404 and no field error, so the app can
+        drop the request silently.
+      properties:
+        thread_id:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          description: The newest message that the member saw.
+      required:
+      - sequence
+      - thread_id
     SchoolContact:
       type: object
       description: The base of synced records. The client supplies the id. context["member"]
@@ -4675,6 +5498,22 @@ components:
       type: object
       description: Records by collection name. A delta omits collections without changes.
       properties:
+        threads:
+          type: array
+          items:
+            $ref: '#/components/schemas/Thread'
+        thread-members:
+          type: array
+          items:
+            $ref: '#/components/schemas/ThreadMember'
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        direct-message-permissions:
+          type: array
+          items:
+            $ref: '#/components/schemas/DirectMessagePermission'
         events:
           type: array
           items:
@@ -4711,6 +5550,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Invite'
+        notes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Note'
         notifications:
           type: array
           items:
@@ -4735,6 +5578,63 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/SchoolNote'
+    Thread:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        is_family:
+          type: boolean
+        member_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        is_writable:
+          type: boolean
+        last_sequence:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      required:
+      - id
+      - is_family
+      - is_writable
+      - last_sequence
+      - member_ids
+    ThreadMember:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        thread_id:
+          type: string
+          format: uuid
+          readOnly: true
+        member_id:
+          type: string
+          format: uuid
+          readOnly: true
+        joined_sequence:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        read_sequence:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      required:
+      - id
+      - joined_sequence
+      - member_id
+      - read_sequence
+      - thread_id
     TierLimits:
       type: object
       properties:
