@@ -1,3 +1,29 @@
-import type { Feature } from '@/lib/feature';
+import { AppState } from 'react-native';
 
-export const mediaFeature: Feature = {};
+import { ImageViewerScreen } from './ImageViewerScreen';
+import { eraseAllImages, eraseFamilyImages, sweepOldFiles } from './savedFiles';
+
+import type { Feature } from '@/lib/feature';
+import { getServices } from '@/platform/services';
+
+declare module '@/lib/navigation' {
+  interface ScreenParams {
+    ImageViewer: { mediaKeys: string[]; index: number };
+  }
+}
+
+function startFileSweeps(): () => void {
+  const sweepFiles = () => sweepOldFiles().catch(getServices().crashReporter.reportError);
+  void sweepFiles();
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'background') void sweepFiles();
+  });
+  return () => subscription.remove();
+}
+
+export const mediaFeature: Feature = {
+  editors: { ImageViewer: ImageViewerScreen },
+  start: startFileSweeps,
+  onMembershipEnded: eraseFamilyImages,
+  onSignedOut: eraseAllImages,
+};

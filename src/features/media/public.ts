@@ -1,0 +1,2 @@
+export { MediaImage } from './MediaImage';
+export { useImagePicker } from './useImagePicker';
