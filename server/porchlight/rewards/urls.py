@@ -1,3 +1,6 @@
-from django.urls import URLPattern
+from porchlight.rewards import views
+from porchlight.sync.viewsets import build_collection_urls
 
-urlpatterns: list[URLPattern] = []
+urlpatterns = build_collection_urls(
+    views.RewardViewSet, views.RedemptionViewSet, views.PointTransactionViewSet
+)

@@ -1,3 +1,4 @@
-from django.urls import URLPattern
+from porchlight.routines import views
+from porchlight.sync.viewsets import build_collection_urls
 
-urlpatterns: list[URLPattern] = []
+urlpatterns = build_collection_urls(views.RoutineViewSet, views.RoutineRunViewSet)

@@ -1,3 +1,4 @@
-from django.urls import URLPattern
+from porchlight.sync.viewsets import build_collection_urls
+from porchlight.tasks import views
 
-urlpatterns: list[URLPattern] = []
+urlpatterns = build_collection_urls(views.TaskViewSet)
