@@ -2391,6 +2391,831 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/point-transactions:
+    get:
+      operationId: families_point_transactions_list
+      description: The history of each balance. POST is a parent's adjustment.
+      parameters:
+      - in: query
+        name: created_before
+        schema:
+          type: string
+          format: date-time
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPointTransactionList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: families_point_transactions_create
+      description: The history of each balance. POST is a parent's adjustment.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PointTransactionRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/point-transactions/{id}:
+    get:
+      operationId: families_point_transactions_retrieve
+      description: The history of each balance. POST is a parent's adjustment.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PointTransaction'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/redemptions:
+    get:
+      operationId: families_redemptions_list
+      description: Requests for rewards. DELETE withdraws a pending one.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRedemptionList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: families_redemptions_create
+      description: Requests for rewards. DELETE withdraws a pending one.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RedeemRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/redemptions/{id}:
+    get:
+      operationId: families_redemptions_retrieve
+      description: Requests for rewards. DELETE withdraws a pending one.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Redemption'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: families_redemptions_destroy
+      description: Requests for rewards. DELETE withdraws a pending one.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/redemptions/{id}/approve:
+    post:
+      operationId: families_redemptions_approve_create
+      description: Requests for rewards. DELETE withdraws a pending one.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/redemptions/{id}/reject:
+    post:
+      operationId: families_redemptions_reject_create
+      description: Requests for rewards. DELETE withdraws a pending one.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/rewards:
+    get:
+      operationId: families_rewards_list
+      description: The family's reward catalog.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRewardList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: families_rewards_create
+      description: The family's reward catalog.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RewardRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/rewards/{id}:
+    get:
+      operationId: families_rewards_retrieve
+      description: The family's reward catalog.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Reward'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: families_rewards_partial_update
+      description: The family's reward catalog.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedRewardRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: families_rewards_destroy
+      description: The family's reward catalog.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/routine-runs:
+    get:
+      operationId: families_routine_runs_list
+      description: The progress of visible routines, by date.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRoutineRunList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/routine-runs/{id}:
+    get:
+      operationId: families_routine_runs_retrieve
+      description: The progress of visible routines, by date.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RoutineRun'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/routines:
+    get:
+      operationId: families_routines_list
+      description: 'Routines: ordered steps that a member repeats on chosen weekdays.'
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRoutineList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: families_routines_create
+      description: 'Routines: ordered steps that a member repeats on chosen weekdays.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RoutineRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/routines/{id}:
+    get:
+      operationId: families_routines_retrieve
+      description: 'Routines: ordered steps that a member repeats on chosen weekdays.'
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Routine'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: families_routines_partial_update
+      description: 'Routines: ordered steps that a member repeats on chosen weekdays.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedRoutineRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: families_routines_destroy
+      description: 'Routines: ordered steps that a member repeats on chosen weekdays.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/routines/{id}/set-step:
+    post:
+      operationId: families_routines_set_step_create
+      description: 'Routines: ordered steps that a member repeats on chosen weekdays.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SetStepRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/v1/families/{family_id}/school-contacts:
     get:
       operationId: families_school_contacts_list
@@ -2985,6 +3810,379 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/tasks:
+    get:
+      operationId: families_tasks_list
+      description: Tasks. With completed_before, the list is ordered by completion,
+        newest first.
+      parameters:
+      - in: query
+        name: assignee_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: completed_before
+        schema:
+          type: string
+          format: date-time
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTaskList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: families_tasks_create
+      description: Tasks. With completed_before, the list is ordered by completion,
+        newest first.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TaskRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/tasks/{id}:
+    get:
+      operationId: families_tasks_retrieve
+      description: Tasks. With completed_before, the list is ordered by completion,
+        newest first.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: families_tasks_partial_update
+      description: Tasks. With completed_before, the list is ordered by completion,
+        newest first.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTaskRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: families_tasks_destroy
+      description: Tasks. With completed_before, the list is ordered by completion,
+        newest first.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/tasks/{id}/approve:
+    post:
+      operationId: families_tasks_approve_create
+      description: Tasks. With completed_before, the list is ordered by completion,
+        newest first.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/tasks/{id}/complete:
+    post:
+      operationId: families_tasks_complete_create
+      description: Tasks. With completed_before, the list is ordered by completion,
+        newest first.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CompleteTaskRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/tasks/{id}/reopen:
+    post:
+      operationId: families_tasks_reopen_create
+      description: Tasks. With completed_before, the list is ordered by completion,
+        newest first.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/tasks/{id}/send-back:
+    post:
+      operationId: families_tasks_send_back_create
+      description: Tasks. With completed_before, the list is ordered by completion,
+        newest first.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendBackRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/v1/families/{family_id}/threads:
     get:
       operationId: families_threads_list
@@ -3224,6 +4422,17 @@ components:
           maxItems: 10000
       required:
       - item_ids
+    CompleteTaskRequest:
+      type: object
+      properties:
+        photo_key:
+          type: string
+          format: uuid
+          nullable: true
+        completed_at:
+          type: string
+          format: date-time
+          description: When the user completed the task. Defaults to now.
     CreateFamilyRequest:
       type: object
       properties:
@@ -4858,6 +6067,71 @@ components:
       required:
       - next_cursor
       - results
+    PaginatedPointTransactionList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PointTransaction'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedRedemptionList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Redemption'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedRewardList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Reward'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedRoutineList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Routine'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedRoutineRunList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoutineRun'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
     PaginatedSchoolContactList:
       type: object
       properties:
@@ -4891,6 +6165,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/SchoolPeriod'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedTaskList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Task'
         next_cursor:
           type: string
           nullable: true
@@ -5189,6 +6476,58 @@ components:
           type: boolean
         family_enabled:
           type: boolean
+    PatchedRewardRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        emoji:
+          type: string
+          minLength: 1
+          maxLength: 16
+        cost:
+          type: integer
+          maximum: 1000
+          minimum: 0
+    PatchedRoutineRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        assignee_id:
+          type: string
+          format: uuid
+          nullable: true
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          maxItems: 7
+          minItems: 1
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoutineStepRequest'
+          maxItems: 20
+          minItems: 1
+        points:
+          type: integer
+          maximum: 1000
+          minimum: 0
+        reminder_time:
+          type: string
+          format: time
+          nullable: true
     PatchedSchoolContactRequest:
       type: object
       description: The base of synced records. The client supplies the id. context["member"]
@@ -5247,6 +6586,55 @@ components:
         room:
           type: string
           maxLength: 40
+    PatchedTaskRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        notes:
+          type: string
+          maxLength: 2000
+        assignee_id:
+          type: string
+          format: uuid
+          nullable: true
+        subject_id:
+          type: string
+          format: uuid
+          nullable: true
+        due_at:
+          type: string
+          format: date-time
+          nullable: true
+        has_due_time:
+          type: boolean
+        points:
+          type: integer
+          maximum: 1000
+          minimum: 0
+        requires_photo:
+          type: boolean
+        repeat:
+          enum:
+          - none
+          - daily
+          - weekdays
+          - weekly
+          - biweekly
+          - monthly
+          - yearly
+          type: string
+          x-spec-enum-id: 63bcb3b292c458a9
+        rotation_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
     Permissions:
       type: object
       properties:
@@ -5263,6 +6651,79 @@ components:
       - health_visible
       - safety_enabled
       - school_visible
+    PointTransaction:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        member_id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - task
+          - task_reversal
+          - routine
+          - redemption
+          - adjustment
+          type: string
+          x-spec-enum-id: 0757c3167188bbfd
+          readOnly: true
+        amount:
+          type: integer
+          maximum: 1000
+          minimum: -1000
+        title:
+          type: string
+          maxLength: 120
+        source_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        source_sequence:
+          type: integer
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - amount
+      - created_at
+      - id
+      - kind
+      - member_id
+      - source_id
+      - source_sequence
+      - title
+    PointTransactionRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        member_id:
+          type: string
+          format: uuid
+        amount:
+          type: integer
+          maximum: 1000
+          minimum: -1000
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+      required:
+      - amount
+      - id
+      - member_id
+      - title
     ReadPositionRequest:
       type: object
       description: A hidden thread answers 404 and no field error, so the app can
@@ -5279,6 +6740,282 @@ components:
       required:
       - sequence
       - thread_id
+    RedeemRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        reward_id:
+          type: string
+          format: uuid
+        member_id:
+          type: string
+          format: uuid
+      required:
+      - id
+      - member_id
+      - reward_id
+    Redemption:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        reward_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null once it is deleted.
+        member_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        emoji:
+          type: string
+          maxLength: 16
+        cost:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        status:
+          enum:
+          - pending
+          - approved
+          - rejected
+          type: string
+          x-spec-enum-id: e9436f319d54eebe
+        decided_by_id:
+          type: string
+          format: uuid
+          nullable: true
+        decided_at:
+          type: string
+          format: date-time
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - cost
+      - created_at
+      - decided_at
+      - decided_by_id
+      - emoji
+      - id
+      - member_id
+      - name
+      - reward_id
+      - status
+    Reward:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        emoji:
+          type: string
+          maxLength: 16
+        cost:
+          type: integer
+          maximum: 1000
+          minimum: 0
+      required:
+      - cost
+      - emoji
+      - id
+      - name
+    RewardRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        emoji:
+          type: string
+          minLength: 1
+          maxLength: 16
+        cost:
+          type: integer
+          maximum: 1000
+          minimum: 0
+      required:
+      - cost
+      - id
+      - name
+    Routine:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        assignee_id:
+          type: string
+          format: uuid
+          nullable: true
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          maxItems: 7
+          minItems: 1
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoutineStep'
+          maxItems: 20
+          minItems: 1
+        points:
+          type: integer
+          maximum: 1000
+          minimum: 0
+        reminder_time:
+          type: string
+          format: time
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - assignee_id
+      - created_at
+      - id
+      - name
+      - points
+      - reminder_time
+      - steps
+      - weekdays
+    RoutineRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        assignee_id:
+          type: string
+          format: uuid
+          nullable: true
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          maxItems: 7
+          minItems: 1
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoutineStepRequest'
+          maxItems: 20
+          minItems: 1
+        points:
+          type: integer
+          maximum: 1000
+          minimum: 0
+        reminder_time:
+          type: string
+          format: time
+          nullable: true
+      required:
+      - assignee_id
+      - id
+      - name
+      - steps
+      - weekdays
+    RoutineRun:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        routine_id:
+          type: string
+          format: uuid
+          readOnly: true
+        date:
+          type: string
+          format: date
+        completed_steps:
+          type: array
+          items:
+            type: string
+            format: uuid
+        completed:
+          type: boolean
+        is_awarded:
+          type: boolean
+        streak:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      required:
+      - completed
+      - completed_steps
+      - date
+      - id
+      - is_awarded
+      - routine_id
+      - streak
+    RoutineStep:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 120
+      required:
+      - id
+      - title
+    RoutineStepRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+      required:
+      - id
+      - title
     SchoolContact:
       type: object
       description: The base of synced records. The client supplies the id. context["member"]
@@ -5472,6 +7209,36 @@ components:
       - start_time
       - subject
       - weekday
+    SendBackRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 300
+      required:
+      - reason
+    SetStepRequest:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+          description: The family's date on which the user set the step.
+        step_id:
+          type: string
+          format: uuid
+        checked:
+          type: boolean
+        run_id:
+          type: string
+          format: uuid
+          description: The id for the date's run, if there is none yet.
+      required:
+      - checked
+      - date
+      - run_id
+      - step_id
     Sync:
       type: object
       properties:
@@ -5562,6 +7329,26 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/NotificationSettings'
+        rewards:
+          type: array
+          items:
+            $ref: '#/components/schemas/Reward'
+        redemptions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Redemption'
+        point-transactions:
+          type: array
+          items:
+            $ref: '#/components/schemas/PointTransaction'
+        routines:
+          type: array
+          items:
+            $ref: '#/components/schemas/Routine'
+        routine-runs:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoutineRun'
         school-periods:
           type: array
           items:
@@ -5578,6 +7365,177 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/SchoolNote'
+        tasks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Task'
+    Task:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 120
+        notes:
+          type: string
+          maxLength: 2000
+        assignee_id:
+          type: string
+          format: uuid
+          nullable: true
+        subject_id:
+          type: string
+          format: uuid
+          nullable: true
+        due_at:
+          type: string
+          format: date-time
+          nullable: true
+        has_due_time:
+          type: boolean
+        points:
+          type: integer
+          maximum: 1000
+          minimum: 0
+        requires_photo:
+          type: boolean
+        repeat:
+          enum:
+          - none
+          - daily
+          - weekdays
+          - weekly
+          - biweekly
+          - monthly
+          - yearly
+          type: string
+          x-spec-enum-id: 63bcb3b292c458a9
+        rotation_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        created_by_id:
+          type: string
+          format: uuid
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        available_on:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        status:
+          enum:
+          - open
+          - done
+          - approved
+          type: string
+          x-spec-enum-id: 2fa1f3313252759a
+          readOnly: true
+        completed_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        photo_key:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        send_back_reason:
+          type: string
+          readOnly: true
+        awarded_points:
+          type: integer
+          readOnly: true
+        reopen_count:
+          type: integer
+          readOnly: true
+      required:
+      - assignee_id
+      - available_on
+      - awarded_points
+      - completed_at
+      - created_at
+      - created_by_id
+      - due_at
+      - has_due_time
+      - id
+      - notes
+      - photo_key
+      - points
+      - reopen_count
+      - repeat
+      - requires_photo
+      - rotation_ids
+      - send_back_reason
+      - status
+      - subject_id
+      - title
+    TaskRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        notes:
+          type: string
+          maxLength: 2000
+        assignee_id:
+          type: string
+          format: uuid
+          nullable: true
+        subject_id:
+          type: string
+          format: uuid
+          nullable: true
+        due_at:
+          type: string
+          format: date-time
+          nullable: true
+        has_due_time:
+          type: boolean
+        points:
+          type: integer
+          maximum: 1000
+          minimum: 0
+        requires_photo:
+          type: boolean
+        repeat:
+          enum:
+          - none
+          - daily
+          - weekdays
+          - weekly
+          - biweekly
+          - monthly
+          - yearly
+          type: string
+          x-spec-enum-id: 63bcb3b292c458a9
+        rotation_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+      required:
+      - id
+      - title
     Thread:
       type: object
       description: The base of synced records. The client supplies the id. context["member"]
