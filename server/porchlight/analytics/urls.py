@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from porchlight.analytics import views
+
+urlpatterns = [path("api/v1/analytics/events", views.AnalyticsEventsView.as_view())]

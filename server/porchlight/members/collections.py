@@ -1,14 +1,19 @@
 from porchlight.families.selectors import get_visible_families, get_visible_members
-from porchlight.members import selectors, serializers
+from porchlight.members import selectors
+from porchlight.members.serializers.families import FamilySerializer
+from porchlight.members.serializers.invites import InviteSerializer
+from porchlight.members.serializers.members import MemberSerializer
+from porchlight.members.services.invites import expire_obsolete_invites
 from porchlight.sync.registry import Collection
 
-FAMILIES = Collection("families", serializers.FamilySerializer, get_visible_families, is_flat=False)
-MEMBERS = Collection("members", serializers.MemberSerializer, get_visible_members, is_flat=False)
+FAMILIES = Collection("families", FamilySerializer, get_visible_families, is_flat=False)
+MEMBERS = Collection("members", MemberSerializer, get_visible_members, is_flat=False)
 INVITES = Collection(
     "invites",
-    serializers.InviteSerializer,
+    InviteSerializer,
     selectors.get_visible_invites,
     filter_working_set=selectors.filter_unexpired_invites,
+    on_member_change=expire_obsolete_invites,
 )
 
 COLLECTIONS = [FAMILIES, MEMBERS, INVITES]

@@ -2,8 +2,22 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from porchlight.accounts.models import User
-from porchlight.families.models import Member, MemberStatus
+from porchlight.core.validators import get_time_zone_names
+from porchlight.families.models import Member, MemberStatus, Role
 from porchlight.members.models import Invite
+
+TIME_ZONE_REGIONS = (
+    "Africa/",
+    "America/",
+    "Antarctica/",
+    "Arctic/",
+    "Asia/",
+    "Atlantic/",
+    "Australia/",
+    "Europe/",
+    "Indian/",
+    "Pacific/",
+)
 
 
 def get_memberships(user: User) -> QuerySet[Member]:
@@ -12,6 +26,15 @@ def get_memberships(user: User) -> QuerySet[Member]:
         .select_related("family")
         .order_by("created_at")
     )
+
+
+def has_child_membership(user: User) -> bool:
+    return get_memberships(user).filter(role=Role.CHILD).exists()
+
+
+def list_regional_time_zones() -> list[str]:
+    """Region/City names, without aliases such as EST5EDT and Etc/GMT+1."""
+    return sorted(name for name in get_time_zone_names() if name.startswith(TIME_ZONE_REGIONS))
 
 
 def get_visible_invites(member: Member) -> QuerySet[Invite]:

@@ -6,17 +6,14 @@ from django.utils.translation import gettext as _
 from porchlight.accounts.models import User
 from porchlight.core.errors import ConflictError, ForbiddenError
 from porchlight.families.models import Family, Member, Role
+from porchlight.families.roles import require_owner, require_parent
 from porchlight.members.selectors import get_memberships
+from porchlight.members.services.accounts import lock_user
 from porchlight.members.services.members import add_member
 from porchlight.sync.serializers import is_record_id_taken
-from porchlight.sync.writes import lock_family
+from porchlight.sync.writes import FamilyWrite, lock_family
 
 MAX_FAMILY_COUNT = 20
-
-
-def lock_user(user: User) -> None:
-    """Serialize one user's joins. Take this lock before the family lock."""
-    User.objects.select_for_update(no_key=True).get(id=user.id)
 
 
 def require_can_join(*, user: User, role: str) -> None:
@@ -52,3 +49,24 @@ def create_family(*, user: User, id: UUID, name: str, display_name: str, time_zo
     User.objects.filter(id=user.id).update(display_name=display_name)
     with lock_family(id) as write:
         return add_member(write=write, role=Role.PARENT, user=user, display_name=display_name)
+
+
+def update_family(*, write: FamilyWrite, actor: Member, **fields: str) -> Family:
+    require_parent(actor)
+    return write.update_record(write.family, **fields)
+
+
+def transfer_ownership(*, write: FamilyWrite, actor: Member, member_id: UUID) -> Family:
+    """The previous owner stays a parent. A co-parent who takes over becomes a parent."""
+    require_owner(actor)
+    successor = Member.objects.get(id=member_id)
+    if not (successor.is_active and successor.is_parent) or successor.id == actor.id:
+        raise ConflictError(
+            code="parent_successor_required",
+            message=_("Ownership can only go to another parent or co-parent."),
+        )
+    write.update_record(write.family, owner_user_id=successor.user_id)
+    write.update_record(successor, role=Role.PARENT)
+    write.record_access_change(successor)
+    write.record_access_change(actor)
+    return write.family

@@ -3,23 +3,28 @@ from datetime import timedelta
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import F, Q, QuerySet
 from django.utils import timezone
 from django.utils.crypto import get_random_string
 from django.utils.translation import gettext as _
 
 from porchlight.accounts.models import User
 from porchlight.core.errors import ConflictError, NotFoundError
-from porchlight.families.models import Member
+from porchlight.families.models import PARENT_ROLES, Member, Role
 from porchlight.families.roles import require_parent
 from porchlight.families.selectors import get_active_members
 from porchlight.members.models import INVITE_CODE_LENGTH, Invite
-from porchlight.members.services.families import lock_user, require_can_join
+from porchlight.members.services.accounts import lock_user
+from porchlight.members.services.families import require_can_join
 from porchlight.members.services.members import add_member, require_member_capacity
+from porchlight.notifications.models import NotificationCategory
+from porchlight.notifications.services import send_notification
 from porchlight.sync.writes import FamilyWrite, lock_family
 
 # Without the look-alikes 0/O/Q, 1/I/L, 2/Z, 5/S, 8/B and U/V.
 INVITE_ALPHABET = "34679ACDEFGHJKMNPRTWXY"
 INVITE_LIFETIME = timedelta(days=7)
+MAX_OPEN_INVITE_COUNT = 50
 
 
 def generate_invite_code() -> str:
@@ -29,13 +34,39 @@ def generate_invite_code() -> str:
             return code
 
 
-def create_invite(*, write: FamilyWrite, actor: Member, id: UUID, role: str) -> Invite:
+def get_open_invites(family_id: UUID) -> QuerySet[Invite]:
+    return Invite.objects.filter(
+        family_id=family_id, used_by_member=None, expires_at__gt=timezone.now()
+    )
+
+
+def require_child_without_login(*, member_id: UUID, role: str) -> None:
+    member = Member.objects.get(id=member_id)
+    if not (member.is_active and member.user_id is None and member.role == role == Role.CHILD):
+        raise ConflictError(
+            code="login_not_attachable",
+            message=_("A login can only be added for a child who doesn’t have one yet."),
+        )
+
+
+def create_invite(
+    *, write: FamilyWrite, actor: Member, id: UUID, role: str, member_id: UUID | None = None
+) -> Invite:
+    """With member_id, the invite gives that child a login, and adds no member."""
     require_parent(actor)
-    require_member_capacity(write)
+    if member_id:
+        require_child_without_login(member_id=member_id, role=role)
+    else:
+        require_member_capacity(write)
+    if get_open_invites(write.family.id).count() >= MAX_OPEN_INVITE_COUNT:
+        raise ConflictError(
+            code="too_many_invites", message=_("A family can have up to 50 open invites.")
+        )
     return write.create_record(
         Invite,
         id=id,
         role=role,
+        member_id=member_id,
         code=generate_invite_code(),
         expires_at=timezone.now() + INVITE_LIFETIME,
         created_by=actor,
@@ -45,6 +76,18 @@ def create_invite(*, write: FamilyWrite, actor: Member, id: UUID, role: str) -> 
 def revoke_invite(invite: Invite, *, write: FamilyWrite, actor: Member) -> None:
     require_parent(actor)
     write.delete_record(invite)
+
+
+def expire_obsolete_invites(write: FamilyWrite, member: Member) -> None:
+    """Expire invites whose issuer is no longer a parent, or whose child needs no login any more."""
+    obsolete = Q(pk__in=[])
+    if not (member.is_active and member.is_parent):
+        obsolete |= Q(created_by=member)
+    if not member.is_active or member.user_id:
+        obsolete |= Q(member=member)
+    # A time well in the past, so that a phone with a slow clock also sees the invite as expired.
+    invites = get_open_invites(write.family.id).filter(obsolete)
+    write.update_records(invites, expires_at=F("created_at"))
 
 
 def get_invite(code: str) -> Invite:
@@ -63,8 +106,7 @@ def require_usable_invite(invite: Invite) -> None:
             code="invite_already_used",
             message=_("This code was already used. Ask a parent for a new one."),
         )
-    issuer = invite.created_by
-    if invite.expires_at <= timezone.now() or not (issuer.is_active and issuer.is_parent):
+    if invite.expires_at <= timezone.now():
         raise ConflictError(
             code="invite_expired", message=_("This code has expired. Ask a parent for a new one.")
         )
@@ -83,7 +125,23 @@ def accept_invite(*, user: User, code: str, display_name: str) -> Member:
             )
         require_can_join(user=user, role=invite.role)
 
-        member = add_member(write=write, role=invite.role, user=user, display_name=display_name)
+        if member := invite.member:
+            write.update_record(member, user=user)
+            write.record_access_change(member)
+        else:
+            member = add_member(write=write, role=invite.role, user=user, display_name=display_name)
         write.update_record(invite, used_by_member=member)
-        User.objects.filter(id=user.id).update(display_name=display_name)
+
+        account = User.objects.filter(id=user.id)
+        account.update(display_name=display_name)
+        if member.role == Role.CHILD:
+            account.update(analytics_opt_in=False)
+        send_notification(
+            write=write,
+            type="member_joined",
+            category=NotificationCategory.FAMILY,
+            record=member,
+            recipients=get_active_members(invite.family_id).filter(role__in=PARENT_ROLES),
+            actor=member,
+        )
         return member
