@@ -76,5 +76,7 @@ def delete_account(user: User, *, deletes_shared_families: bool = False) -> None
 
 def require_no_other_members(owner: Member) -> None:
     if get_active_members(owner.family_id).exclude(id=owner.id).exists():
-        message = _("You own “%(name)s”. First transfer ownership in the app, or delete the family.")
+        message = _(
+            "You own “%(name)s”. First transfer ownership in the app, or delete the family."
+        )
         raise OwnershipTransferRequiredError(message=message % {"name": owner.family.name})
