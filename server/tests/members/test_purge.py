@@ -27,6 +27,12 @@ SHARED_COLUMNS = {
     "lists.List.created_by_id",
     "lists.List.shared_with_ids",
     "lists.ListItem.checked_by_id",
+    "events.Event.assignee_ids",
+    "events.Event.created_by_id",
+    "notes.Note.author_id",
+    "notes.Note.visible_to_ids",
+    "chat.Thread.member_ids",
+    "health.DoseLog.marked_by_id",
 }
 
 
