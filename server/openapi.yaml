@@ -3,6 +3,29 @@ info:
   title: Porchlight API
   version: 1.0.0
 paths:
+  /api/v1/analytics/events:
+    post:
+      operationId: analytics_events_create
+      description: Store screen views. Refused unless the user has opted in.
+      tags:
+      - analytics
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AnalyticsBatchRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/v1/devices:
     post:
       operationId: devices_create
@@ -45,6 +68,83 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Membership'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}:
+    patch:
+      operationId: families_partial_update
+      description: Rename the family, or set its time zone. Parents only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedFamilyRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/delete:
+    post:
+      operationId: families_delete_create
+      description: Close the family now, and queue it for the purge. Owner only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConfirmDeletionRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
           description: ''
         default:
           description: A refusal
@@ -1126,6 +1226,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/leave:
+    post:
+      operationId: families_leave_create
+      description: End the caller's membership. Neither the owner nor a child can
+        leave.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/v1/families/{family_id}/list-items:
     get:
       operationId: families_list_items_list
@@ -1683,7 +1817,8 @@ paths:
   /api/v1/families/{family_id}/members:
     get:
       operationId: families_members_list
-      description: The family's members, including removed ones.
+      description: The family's members, including removed ones. POST adds a pet or
+        a child without a login.
       parameters:
       - name: cursor
         required: false
@@ -1714,10 +1849,50 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+    post:
+      operationId: families_members_create
+      description: The family's members, including removed ones. POST adds a pet or
+        a child without a login.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MemberRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/v1/families/{family_id}/members/{id}:
     get:
       operationId: families_members_retrieve
-      description: The family's members, including removed ones.
+      description: The family's members, including removed ones. POST adds a pet or
+        a child without a login.
       parameters:
       - in: path
         name: family_id
@@ -1741,6 +1916,271 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Member'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: families_members_partial_update
+      description: The family's members, including removed ones. POST adds a pet or
+        a child without a login.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMemberRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: families_members_destroy
+      description: The family's members, including removed ones. POST adds a pet or
+        a child without a login.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/members/{id}/change-role:
+    post:
+      operationId: families_members_change_role_create
+      description: The family's members, including removed ones. POST adds a pet or
+        a child without a login.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChangeRoleRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/members/{id}/delete-account:
+    post:
+      operationId: families_members_delete_account_create
+      description: Remove a child, and erase the child's account and personal records.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConfirmDeletionRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/members/{id}/reset-password:
+    post:
+      operationId: families_members_reset_password_create
+      description: Set a child's password, sign the child out everywhere, and return
+        the username.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChildLoginRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChildLogin'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/members/{id}/set-permissions:
+    post:
+      operationId: families_members_set_permissions_create
+      description: The family's members, including removed ones. POST adds a pet or
+        a child without a login.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PermissionsRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
           description: ''
         default:
           description: A refusal
@@ -4251,6 +4691,45 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/transfer:
+    post:
+      operationId: families_transfer_create
+      description: Make another parent the owner. Owner only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TransferOwnershipRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/v1/invites/accept:
     post:
       operationId: invites_accept_create
@@ -4323,6 +4802,29 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/v1/me/delete:
+    post:
+      operationId: me_delete_create
+      description: End the user's access now, and queue the account for the purge.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConfirmDeletionRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/v1/media:
     post:
       operationId: media_create
@@ -4387,6 +4889,27 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/v1/time-zones:
+    get:
+      operationId: time_zones_retrieve
+      description: The IANA time zones that the app offers.
+      tags:
+      - time-zones
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeZones'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     AcceptInviteRequest:
@@ -4403,6 +4926,46 @@ components:
       required:
       - code
       - display_name
+    AnalyticsBatchRequest:
+      type: object
+      properties:
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnalyticsEventRequest'
+          maxItems: 50
+      required:
+      - events
+    AnalyticsEventRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+          pattern: ^screen\.[A-Za-z]+$
+        occurred_at:
+          type: string
+          format: date-time
+      required:
+      - name
+      - occurred_at
+    ChangeRoleRequest:
+      type: object
+      properties:
+        role:
+          enum:
+          - parent
+          - co_parent
+          - adult
+          - child
+          - service_worker
+          - observer
+          - pet
+          type: string
+          x-spec-enum-id: 28296916be820216
+      required:
+      - role
     CheckRequest:
       type: object
       properties:
@@ -4411,6 +4974,23 @@ components:
           format: uuid
       required:
       - device_id
+    ChildLogin:
+      type: object
+      properties:
+        username:
+          type: string
+          readOnly: true
+      required:
+      - username
+    ChildLoginRequest:
+      type: object
+      properties:
+        password:
+          type: string
+          writeOnly: true
+          minLength: 1
+      required:
+      - password
     ClearCheckedRequest:
       type: object
       properties:
@@ -4433,6 +5013,15 @@ components:
           type: string
           format: date-time
           description: When the user completed the task. Defaults to now.
+    ConfirmDeletionRequest:
+      type: object
+      properties:
+        confirmation:
+          type: string
+          minLength: 1
+          description: The word DELETE, as the user typed it.
+      required:
+      - confirmation
     CreateFamilyRequest:
       type: object
       properties:
@@ -5231,6 +5820,11 @@ components:
           type: string
           format: date-time
           readOnly: true
+        member_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: A child without a login, who receives one.
         used_by_member_id:
           type: string
           format: uuid
@@ -5240,6 +5834,7 @@ components:
       - code
       - expires_at
       - id
+      - member_id
       - role
       - used_by_member_id
     InviteRequest:
@@ -5260,6 +5855,11 @@ components:
           - observer
           type: string
           x-spec-enum-id: 34baaaa1ceec4b3c
+        member_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: A child without a login, who receives one.
       required:
       - id
       - role
@@ -5532,7 +6132,6 @@ components:
           x-spec-enum-id: 7fb36b0cb8d1da93
         analytics_opt_in:
           type: boolean
-          readOnly: true
         is_username_account:
           type: boolean
           readOnly: true
@@ -5625,6 +6224,7 @@ components:
           x-spec-enum-id: 4a3da8404610fdf9
         emoji:
           type: string
+          pattern: ^[^\w\s]+$
           maxLength: 16
         birth_year:
           type: integer
@@ -5656,6 +6256,57 @@ components:
       - role
       - status
       - user_id
+    MemberRequest:
+      type: object
+      description: permissions, birth_year and points_balance are null except for
+        parents and the member.
+      properties:
+        id:
+          type: string
+          format: uuid
+        role:
+          enum:
+          - parent
+          - co_parent
+          - adult
+          - child
+          - service_worker
+          - observer
+          - pet
+          type: string
+          x-spec-enum-id: 1950cb825117a229
+        display_name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        color:
+          enum:
+          - magenta
+          - blue
+          - orange
+          - green
+          - indigo
+          - amber
+          - cyan
+          - rose
+          - purple
+          - teal
+          type: string
+          x-spec-enum-id: 4a3da8404610fdf9
+        emoji:
+          type: string
+          minLength: 1
+          pattern: ^[^\w\s]+$
+          maxLength: 16
+        birth_year:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
+      required:
+      - display_name
+      - id
+      - role
     Membership:
       type: object
       properties:
@@ -6306,6 +6957,19 @@ components:
             type: string
             format: date
           maxItems: 2000
+    PatchedFamilyRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        time_zone:
+          type: string
+          minLength: 1
+          maxLength: 64
     PatchedGradeRequest:
       type: object
       description: The base of synced records. The client supplies the id. context["member"]
@@ -6429,6 +7093,41 @@ components:
           - es
           type: string
           x-spec-enum-id: 7fb36b0cb8d1da93
+        analytics_opt_in:
+          type: boolean
+    PatchedMemberRequest:
+      type: object
+      description: permissions, birth_year and points_balance are null except for
+        parents and the member.
+      properties:
+        display_name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        color:
+          enum:
+          - magenta
+          - blue
+          - orange
+          - green
+          - indigo
+          - amber
+          - cyan
+          - rose
+          - purple
+          - teal
+          type: string
+          x-spec-enum-id: 4a3da8404610fdf9
+        emoji:
+          type: string
+          minLength: 1
+          pattern: ^[^\w\s]+$
+          maxLength: 16
+        birth_year:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
     PatchedNoteRequest:
       type: object
       description: The base of synced records. The client supplies the id. context["member"]
@@ -6637,6 +7336,7 @@ components:
           maxItems: 100
     Permissions:
       type: object
+      description: In a request, an omitted permission keeps its value.
       properties:
         school_visible:
           type: boolean
@@ -6651,6 +7351,18 @@ components:
       - health_visible
       - safety_enabled
       - school_visible
+    PermissionsRequest:
+      type: object
+      description: In a request, an omitted permission keeps its value.
+      properties:
+        school_visible:
+          type: boolean
+        chat_enabled:
+          type: boolean
+        health_visible:
+          type: boolean
+        safety_enabled:
+          type: boolean
     PointTransaction:
       type: object
       description: The base of synced records. The client supplies the id. context["member"]
@@ -7606,6 +8318,23 @@ components:
       - family_plus
       - free
       - premium
+    TimeZones:
+      type: object
+      properties:
+        names:
+          type: array
+          items:
+            type: string
+      required:
+      - names
+    TransferOwnershipRequest:
+      type: object
+      properties:
+        member_id:
+          type: string
+          format: uuid
+      required:
+      - member_id
     UncheckRequest:
       type: object
       properties:
