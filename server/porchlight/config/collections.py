@@ -3,6 +3,7 @@
 from porchlight.billing import collections as billing
 from porchlight.chat import collections as chat
 from porchlight.events import collections as events
+from porchlight.exports import collections as exports
 from porchlight.health import collections as health
 from porchlight.lists import collections as lists
 from porchlight.members import collections as members
@@ -18,6 +19,7 @@ COLLECTIONS = [
     *billing.COLLECTIONS,
     *chat.COLLECTIONS,
     *events.COLLECTIONS,
+    *exports.COLLECTIONS,
     *health.COLLECTIONS,
     *lists.COLLECTIONS,
     *members.COLLECTIONS,

@@ -11,6 +11,8 @@ import { type KeyValueStorage, StorageScope } from './storage';
 import { hasErrorCode } from '@/lib/api/errors';
 import type { Schemas } from '@/lib/api/types';
 
+const BACKLOG_PULL_INTERVAL_MS = 1000;
+
 export interface ReplicaState {
   tables: Tables;
   /** False until a cache was loaded or a first pull succeeded. */
@@ -61,6 +63,7 @@ export class Replica {
   private readonly sender: QueueSender;
   private lastPull: Promise<void> = Promise.resolve();
   private queuedPull: Promise<void> | null = null;
+  private pullTimer: ReturnType<typeof setTimeout> | undefined;
   private isClosed = false;
 
   constructor(private readonly options: ReplicaOptions) {
@@ -77,7 +80,7 @@ export class Replica {
     this.sender = new QueueSender(this.queue, options.transport, {
       onAcknowledged: () => {
         this.publishState();
-        void this.pull();
+        this.requestPull();
       },
       onRefused: (entry, error) => this.handleRefusal(entry, error),
     });
@@ -103,6 +106,15 @@ export class Replica {
     });
     this.lastPull = this.queuedPull;
     return this.queuedPull;
+  }
+
+  /** Pulls now, or at most once a second while a backlog of writes is being sent. */
+  requestPull(): void {
+    if (!this.queue.findSendable(Date.now())) return void this.pull();
+    this.pullTimer ??= setTimeout(() => {
+      this.pullTimer = undefined;
+      void this.pull();
+    }, BACKLOG_PULL_INTERVAL_MS);
   }
 
   enqueue(mutation: Mutation): void {
@@ -141,6 +153,7 @@ export class Replica {
   /** Stops all requests' effects, and resolves once nothing more will be stored. */
   async close(): Promise<void> {
     this.isClosed = true;
+    clearTimeout(this.pullTimer);
     this.sender.stop();
     await Promise.all([this.cacheScope.waitForWrites(), this.queueScope.waitForWrites()]);
   }

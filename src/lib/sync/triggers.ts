@@ -15,7 +15,7 @@ function handleFamilyChanged(hint: { family_id: string; revision: number }): voi
   const replica = useSession
     .getState()
     .replicas.find(({ familyId }) => familyId === hint.family_id);
-  if (replica && replica.store.getState().revision !== hint.revision) void replica.pull();
+  if (replica && replica.store.getState().revision !== hint.revision) replica.requestPull();
 }
 
 /**
