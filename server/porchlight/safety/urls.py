@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from porchlight.safety import views
+from porchlight.sync.viewsets import build_collection_urls
 
-urlpatterns: list[URLPattern] = []
+urlpatterns = build_collection_urls(
+    views.SafePlaceViewSet,
+    views.ChildLocationViewSet,
+    views.LocationRequestViewSet,
+    views.SafetyAlertViewSet,
+)
