@@ -113,6 +113,168 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/child-locations:
+    get:
+      operationId: families_child_locations_list
+      description: The latest position and location permission of each child whose
+        safety is on.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedChildLocationList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/child-locations/{id}:
+    get:
+      operationId: families_child_locations_retrieve
+      description: The latest position and location permission of each child whose
+        safety is on.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChildLocation'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/child-locations/{id}/report-permission:
+    post:
+      operationId: families_child_locations_report_permission_create
+      description: The latest position and location permission of each child whose
+        safety is on.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PermissionReportRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/child-locations/{id}/share:
+    post:
+      operationId: families_child_locations_share_create
+      description: The latest position and location permission of each child whose
+        safety is on.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PositionRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/v1/families/{family_id}/delete:
     post:
       operationId: families_delete_create
@@ -1798,6 +1960,235 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/UncheckRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/location-requests:
+    get:
+      operationId: families_location_requests_list
+      description: A parent's requests for a child's position.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLocationRequestList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: families_location_requests_create
+      description: A parent's requests for a child's position.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LocationRequestRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/location-requests/{id}:
+    get:
+      operationId: families_location_requests_retrieve
+      description: A parent's requests for a child's position.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LocationRequest'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/location-requests/{id}/decline:
+    post:
+      operationId: families_location_requests_decline_create
+      description: A parent's requests for a child's position.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/location-requests/{id}/mark-unavailable:
+    post:
+      operationId: families_location_requests_mark_unavailable_create
+      description: A parent's requests for a child's position.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/location-requests/{id}/share:
+    post:
+      operationId: families_location_requests_share_create
+      description: A parent's requests for a child's position.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PositionRequest'
         required: true
       security:
       - bearer: []
@@ -3656,6 +4047,387 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/safe-places:
+    get:
+      operationId: families_safe_places_list
+      description: Named circles for enter and leave alerts.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSafePlaceList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: families_safe_places_create
+      description: Named circles for enter and leave alerts.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SafePlaceRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/safe-places/{id}:
+    get:
+      operationId: families_safe_places_retrieve
+      description: Named circles for enter and leave alerts.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SafePlace'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: families_safe_places_partial_update
+      description: Named circles for enter and leave alerts.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSafePlaceRequest'
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: families_safe_places_destroy
+      description: Named circles for enter and leave alerts.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/safe-places/{id}/report-transition:
+    post:
+      operationId: families_safe_places_report_transition_create
+      description: Named circles for enter and leave alerts.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TransitionRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/safety-alerts:
+    get:
+      operationId: families_safety_alerts_list
+      description: A child's alerts. Only the kinds pickup and arrived can be created
+        here.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSafetyAlertList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: families_safety_alerts_create
+      description: A child's alerts. Only the kinds pickup and arrived can be created
+        here.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SafetyAlertRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/safety-alerts/{id}:
+    get:
+      operationId: families_safety_alerts_retrieve
+      description: A child's alerts. Only the kinds pickup and arrived can be created
+        here.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SafetyAlert'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/safety-alerts/{id}/answer:
+    post:
+      operationId: families_safety_alerts_answer_create
+      description: A child's alerts. Only the kinds pickup and arrived can be created
+        here.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/v1/families/{family_id}/school-contacts:
     get:
       operationId: families_school_contacts_list
@@ -4974,6 +5746,50 @@ components:
           format: uuid
       required:
       - device_id
+    ChildLocation:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        child_id:
+          type: string
+          format: uuid
+          readOnly: true
+        permission:
+          enum:
+          - undetermined
+          - denied
+          - foreground
+          - background
+          type: string
+          x-spec-enum-id: 9631c1c38e7c19c9
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lng:
+          type: number
+          format: double
+          nullable: true
+        accuracy_m:
+          type: number
+          format: double
+          nullable: true
+        located_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - accuracy_m
+      - child_id
+      - id
+      - lat
+      - lng
+      - located_at
+      - permission
     ChildLogin:
       type: object
       properties:
@@ -6100,6 +6916,66 @@ components:
       - id
       - kind
       - title
+    LocationRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        child_id:
+          type: string
+          format: uuid
+        requester_id:
+          type: string
+          format: uuid
+          readOnly: true
+        status:
+          enum:
+          - pending
+          - shared
+          - declined
+          - unavailable
+          - expired
+          type: string
+          x-spec-enum-id: a36e04881b5409dd
+          readOnly: true
+        expires_at:
+          type: string
+          format: date-time
+          readOnly: true
+        responded_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - child_id
+      - created_at
+      - expires_at
+      - id
+      - requester_id
+      - responded_at
+      - status
+    LocationRequestRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        child_id:
+          type: string
+          format: uuid
+      required:
+      - child_id
+      - id
     MarkAllReadRequest:
       type: object
       properties:
@@ -6549,6 +7425,19 @@ components:
       - rewards_enabled
       - safety_enabled
       - tasks_enabled
+    PaginatedChildLocationList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChildLocation'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
     PaginatedDirectMessagePermissionList:
       type: object
       properties:
@@ -6647,6 +7536,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/List'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedLocationRequestList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LocationRequest'
         next_cursor:
           type: string
           nullable: true
@@ -6777,6 +7679,32 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/RoutineRun'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedSafePlaceList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SafePlace'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedSafetyAlertList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SafetyAlert'
         next_cursor:
           type: string
           nullable: true
@@ -7227,6 +8155,38 @@ components:
           type: string
           format: time
           nullable: true
+    PatchedSafePlaceRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        kind:
+          enum:
+          - home
+          - school
+          - sports
+          - friends
+          - other
+          type: string
+          x-spec-enum-id: b68564af688b09bd
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        radius_m:
+          type: integer
+          maximum: 2000
+          minimum: 50
     PatchedSchoolContactRequest:
       type: object
       description: The base of synced records. The client supplies the id. context["member"]
@@ -7334,6 +8294,19 @@ components:
             type: string
             format: uuid
           maxItems: 100
+    PermissionReportRequest:
+      type: object
+      properties:
+        permission:
+          enum:
+          - undetermined
+          - denied
+          - foreground
+          - background
+          type: string
+          x-spec-enum-id: 9631c1c38e7c19c9
+      required:
+      - permission
     Permissions:
       type: object
       description: In a request, an omitted permission keeps its value.
@@ -7436,6 +8409,29 @@ components:
       - id
       - member_id
       - title
+    PositionRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        accuracy_m:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 0
+          nullable: true
+      required:
+      - accuracy_m
+      - lat
+      - lng
     ReadPositionRequest:
       type: object
       description: A hidden thread answers 404 and no field error, so the app can
@@ -7728,6 +8724,162 @@ components:
       required:
       - id
       - title
+    SafePlace:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        kind:
+          enum:
+          - home
+          - school
+          - sports
+          - friends
+          - other
+          type: string
+          x-spec-enum-id: b68564af688b09bd
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        radius_m:
+          type: integer
+          maximum: 2000
+          minimum: 50
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - id
+      - kind
+      - lat
+      - lng
+      - name
+      - radius_m
+    SafePlaceRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        kind:
+          enum:
+          - home
+          - school
+          - sports
+          - friends
+          - other
+          type: string
+          x-spec-enum-id: b68564af688b09bd
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        radius_m:
+          type: integer
+          maximum: 2000
+          minimum: 50
+      required:
+      - id
+      - lat
+      - lng
+      - name
+      - radius_m
+    SafetyAlert:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        child_id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - pickup
+          - arrived
+          - entered_place
+          - left_place
+          type: string
+          x-spec-enum-id: 84952129b0df77ec
+        safe_place_id:
+          type: string
+          format: uuid
+          nullable: true
+        occurred_at:
+          type: string
+          format: date-time
+          readOnly: true
+        answered_by_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        answered_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - answered_at
+      - answered_by_id
+      - child_id
+      - id
+      - kind
+      - occurred_at
+      - safe_place_id
+    SafetyAlertRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - pickup
+          - arrived
+          - entered_place
+          - left_place
+          type: string
+          x-spec-enum-id: 84952129b0df77ec
+        safe_place_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - id
+      - kind
     SchoolContact:
       type: object
       description: The base of synced records. The client supplies the id. context["member"]
@@ -8061,6 +9213,22 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/RoutineRun'
+        safe-places:
+          type: array
+          items:
+            $ref: '#/components/schemas/SafePlace'
+        child-locations:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChildLocation'
+        location-requests:
+          type: array
+          items:
+            $ref: '#/components/schemas/LocationRequest'
+        safety-alerts:
+          type: array
+          items:
+            $ref: '#/components/schemas/SafetyAlert'
         school-periods:
           type: array
           items:
@@ -8335,6 +9503,18 @@ components:
           format: uuid
       required:
       - member_id
+    TransitionRequest:
+      type: object
+      properties:
+        is_inside:
+          type: boolean
+          description: True for entering, false for leaving.
+        occurred_at:
+          type: string
+          format: date-time
+      required:
+      - is_inside
+      - occurred_at
     UncheckRequest:
       type: object
       properties:
