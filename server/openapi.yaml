@@ -26,6 +26,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/v1/app-store/notifications:
+    post:
+      operationId: app_store_notifications_create
+      description: Receive an App Store Server Notification V2. Apple retries until
+        it gets a 200.
+      tags:
+      - app-store
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppStoreNotificationRequest'
+        required: true
+      responses:
+        '200':
+          description: No response body
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/v1/devices:
     post:
       operationId: devices_create
@@ -3338,6 +3360,46 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/purchases:
+    post:
+      operationId: families_purchases_create
+      description: Verify a receipt with its store, and record the subscription. Safe
+        to repeat.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PurchaseRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Subscription'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/v1/families/{family_id}/redemptions:
     get:
       operationId: families_redemptions_list
@@ -4989,6 +5051,76 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/subscriptions:
+    get:
+      operationId: families_subscriptions_list
+      description: Read access to a collection. A hidden record answers 404, exactly
+        as a missing one does.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSubscriptionList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/subscriptions/{id}:
+    get:
+      operationId: families_subscriptions_retrieve
+      description: Read access to a collection. A hidden record answers 404, exactly
+        as a missing one does.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Subscription'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/v1/families/{family_id}/sync:
     get:
       operationId: families_sync_retrieve
@@ -5722,6 +5854,15 @@ components:
       required:
       - name
       - occurred_at
+    AppStoreNotificationRequest:
+      type: object
+      properties:
+        signedPayload:
+          type: string
+          minLength: 1
+          maxLength: 100000
+      required:
+      - signedPayload
     ChangeRoleRequest:
       type: object
       properties:
@@ -7750,6 +7891,19 @@ components:
       required:
       - next_cursor
       - results
+    PaginatedSubscriptionList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Subscription'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
     PaginatedTaskList:
       type: object
       properties:
@@ -8432,6 +8586,22 @@ components:
       - accuracy_m
       - lat
       - lng
+    PurchaseRequest:
+      type: object
+      properties:
+        store:
+          enum:
+          - app_store
+          - play_store
+          type: string
+          x-spec-enum-id: 07c156c51c7dc672
+        receipt:
+          type: string
+          minLength: 1
+          maxLength: 20000
+      required:
+      - receipt
+      - store
     ReadPositionRequest:
       type: object
       description: A hidden thread answers 404 and no field error, so the app can
@@ -9103,6 +9273,56 @@ components:
       - date
       - run_id
       - step_id
+    Subscription:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        store:
+          enum:
+          - app_store
+          - play_store
+          type: string
+          x-spec-enum-id: e966ac465f7841ea
+        product_id:
+          enum:
+          - premium_monthly
+          - premium_yearly
+          - family_plus_monthly
+          - family_plus_yearly
+          type: string
+          x-spec-enum-id: 0f57da19a36e8098
+        renewal_product_id:
+          enum:
+          - premium_monthly
+          - premium_yearly
+          - family_plus_monthly
+          - family_plus_yearly
+          - null
+          type: string
+          x-spec-enum-id: 0f57da19a36e8098
+          nullable: true
+        status:
+          enum:
+          - active
+          - grace_period
+          - on_hold
+          - ended
+          type: string
+          x-spec-enum-id: e06cf5362a004b1e
+        expires_at:
+          type: string
+          format: date-time
+      required:
+      - expires_at
+      - id
+      - product_id
+      - renewal_product_id
+      - status
+      - store
     Sync:
       type: object
       properties:
@@ -9129,6 +9349,10 @@ components:
       type: object
       description: Records by collection name. A delta omits collections without changes.
       properties:
+        subscriptions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Subscription'
         threads:
           type: array
           items:

@@ -1,4 +1,35 @@
-/** The family's plan, under the tiles on More. */
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { describePlanStatus } from './descriptions';
+import { usePlan } from './usePlan';
+
+import { Card, IconTile, Row, type RowProps } from '@/components';
+import { hasRole } from '@/lib/roles';
+import { useCurrentMember } from '@/store/records';
+
+export function PlanRow(props: Pick<RowProps, 'onPress' | 'hasChevron' | 'trailing'>) {
+  const { t } = useTranslation();
+  const { tier, subscription } = usePlan();
+  const hasPaymentProblem = subscription !== undefined && subscription.status !== 'active';
+  return (
+    <Row
+      leading={<IconTile name="sparkles" />}
+      title={t(`billing.tiers.${tier}`)}
+      detail={describePlanStatus(tier, subscription, t)}
+      detailColor={hasPaymentProblem ? 'error' : undefined}
+      {...props}
+    />
+  );
+}
+
+/** The family's plan, under the tiles on More. Children and guests are shown no offer. */
 export function PlanCard() {
-  return null;
+  const navigation = useNavigation();
+  if (!hasRole(useCurrentMember(), 'parent', 'co_parent', 'adult')) return null;
+  return (
+    <Card>
+      <PlanRow hasChevron onPress={() => navigation.navigate('Subscription')} />
+    </Card>
+  );
 }

@@ -1,4 +1,100 @@
 import type { billing as english } from '../en/billing';
 import type { Translation } from '../translation';
 
-export const billing: Translation<typeof english> = {};
+export const billing: Translation<typeof english> = {
+  title: 'Abo',
+  tiers: {
+    free: 'Gratis',
+    premium: 'Premium',
+    family_plus: 'Family+',
+  },
+  periods: {
+    yearly: 'Jährlich',
+    monthly: 'Monatlich',
+  },
+  billed: {
+    yearly: 'Einmal im Jahr fällig',
+    monthly: 'Jeden Monat fällig',
+  },
+  yourPlan: 'Aktuell',
+  currentPlan: 'Dein aktuelles Abo',
+  status: {
+    free: 'Das Wichtigste für die ganze Familie',
+    paid: 'Für die ganze Familie',
+    renews: 'Verlängert sich am {{date}}',
+    ends: 'Endet am {{date}}',
+    changes: 'Wechselt am {{date}} zu {{plan}}',
+    gracePeriod: 'Zahlung fehlgeschlagen. Behebe das bis {{date}} im Store',
+    onHold: 'Dein Abo ist im Store ausgesetzt',
+  },
+  headings: {
+    members: 'Platz für alle',
+    lists: 'Eine Liste für alles',
+    routines: 'Mehr gute Routinen',
+    safe_places: 'Mehr sichere Orte',
+    health_records: 'Gesundheit komplett',
+  },
+  reached: {
+    members_one: '{{tier}} hat Platz für {{count}} Mitglied, und das ist erreicht.',
+    members_other: '{{tier}} hat Platz für {{count}} Mitglieder, und das ist erreicht.',
+    lists_one: '{{tier}} hat Platz für {{count}} Liste, und das ist erreicht.',
+    lists_other: '{{tier}} hat Platz für {{count}} Listen, und das ist erreicht.',
+    routines_one: '{{tier}} hat Platz für {{count}} Routine, und das ist erreicht.',
+    routines_other: '{{tier}} hat Platz für {{count}} Routinen, und das ist erreicht.',
+    safe_places_one: '{{tier}} hat Platz für {{count}} sicheren Ort, und das ist erreicht.',
+    safe_places_other: '{{tier}} hat Platz für {{count}} sichere Orte, und das ist erreicht.',
+    health_records: '{{tier}} enthält nur Allergien.',
+  },
+  remedy: {
+    raised: 'Mit {{tier}} sind es {{number}}.',
+    unlimited: 'Mit {{tier}} gibt es kein Limit.',
+    included: '{{tier}} ergänzt Medikamente, Impfungen und Arzttermine.',
+    none: 'Ein größeres Abo gibt es nicht. Entferne zuerst einen Eintrag.',
+  },
+  table: {
+    members: 'Mitglieder',
+    lists: 'Listen',
+    routines: 'Routinen',
+    safe_places: 'Sichere Orte',
+    health_records: 'Gesundheit komplett',
+    unlimited: 'unbegrenzt',
+    included: 'enthalten',
+    notIncluded: 'nicht enthalten',
+  },
+  buy: '{{tier}} kaufen',
+  restore: 'Käufe wiederherstellen',
+  restoreHint:
+    'Dieses Store-Konto bezahlt schon {{tier}}. Tippe auf „Käufe wiederherstellen“, um es hier zu nutzen.',
+  terms: 'Bedingungen',
+  privacy: 'Datenschutz',
+  renewalTerms:
+    'Verlängert sich automatisch zu diesem Preis, bis du kündigst. Kündige in deinem Store-Konto, spätestens 24 Stunden vor der Verlängerung.',
+  manage: {
+    app_store: 'Im App Store verwalten',
+    play_store: 'In Google Play verwalten',
+  },
+  otherStore: {
+    app_store:
+      'Dieses Abo läuft über den App Store. Ändere oder kündige es auf einem iPhone oder unter account.apple.com.',
+    play_store: 'Dieses Abo wurde in einem anderen Store gekauft. Ändere oder kündige es dort.',
+  },
+  askOwner: 'Nur wer die Familie verwaltet, kann das Abo ändern. Frag {{name}}.',
+  offline: 'Für Preise und Käufe brauchst du eine Verbindung.',
+  unavailable: 'Der Store antwortet nicht. Prüfe, ob du dort angemeldet bist.',
+  notOffered: 'Dein Store bietet {{tier}} gerade nicht an.',
+  thanks: 'Danke! Alle in der Familie können es ab sofort nutzen.',
+  outcomes: {
+    purchased: 'Willkommen bei {{tier}}',
+    restored: '{{tier}} ist wiederhergestellt',
+    changeScheduled: 'Dein neues {{tier}}-Abo beginnt mit der nächsten Verlängerung.',
+    pending: 'Warten auf Bestätigung. Dein Abo beginnt, sobald der Store die Zahlung bestätigt.',
+    unconfirmed:
+      'Der Store hat die Zahlung angenommen, aber wir konnten sie noch nicht bestätigen. Wir versuchen es erneut. Bitte kaufe nicht noch einmal.',
+    purchaseCancelled: 'Kauf abgebrochen. Dein Abo bleibt unverändert.',
+    purchaseFailed: 'Der Kauf hat nicht geklappt. Dein Abo bleibt unverändert.',
+    restoreCancelled: 'Wiederherstellung abgebrochen. Dein Abo bleibt unverändert.',
+    restoreFailed: 'Deine Käufe ließen sich nicht wiederherstellen. Dein Abo bleibt unverändert.',
+    nothingToRestore: 'Dieses Store-Konto hat kein aktives Abo. Es bleibt alles unverändert.',
+    offline: 'Dafür brauchst du eine Verbindung. Dein Abo bleibt unverändert.',
+  },
+};

@@ -1,1 +1,97 @@
-export const billing = {};
+export const billing = {
+  title: 'Subscription',
+  tiers: {
+    free: 'Free',
+    premium: 'Premium',
+    family_plus: 'Family+',
+  },
+  periods: {
+    yearly: 'Yearly',
+    monthly: 'Monthly',
+  },
+  billed: {
+    yearly: 'Billed once a year',
+    monthly: 'Billed every month',
+  },
+  yourPlan: 'Your plan',
+  currentPlan: 'Your current plan',
+  status: {
+    free: 'The basics, for the whole family',
+    paid: 'For the whole family',
+    renews: 'Renews {{date}}',
+    ends: 'Ends {{date}}',
+    changes: 'Changes to {{plan}} on {{date}}',
+    gracePeriod: 'A payment failed. Fix it in the store by {{date}}',
+    onHold: 'Your subscription is on hold in the store',
+  },
+  headings: {
+    members: 'Room for everyone',
+    lists: 'A list for everything',
+    routines: 'More good habits',
+    safe_places: 'More Safe Places',
+    health_records: 'The full health area',
+  },
+  reached: {
+    members_one: '{{tier}} holds {{count}} member, and you’ve reached that.',
+    members_other: '{{tier}} holds {{count}} members, and you’ve reached that.',
+    lists_one: '{{tier}} holds {{count}} list, and you’ve reached that.',
+    lists_other: '{{tier}} holds {{count}} lists, and you’ve reached that.',
+    routines_one: '{{tier}} holds {{count}} routine, and you’ve reached that.',
+    routines_other: '{{tier}} holds {{count}} routines, and you’ve reached that.',
+    safe_places_one: '{{tier}} holds {{count}} Safe Place, and you’ve reached that.',
+    safe_places_other: '{{tier}} holds {{count}} Safe Places, and you’ve reached that.',
+    health_records: '{{tier}} keeps allergies only.',
+  },
+  remedy: {
+    raised: '{{tier}} makes it {{number}}.',
+    unlimited: '{{tier}} has no limit.',
+    included: '{{tier}} adds medications, vaccinations and appointments.',
+    none: 'It’s our largest plan, so remove one to add another.',
+  },
+  table: {
+    members: 'Members',
+    lists: 'Lists',
+    routines: 'Routines',
+    safe_places: 'Safe Places',
+    health_records: 'Full health area',
+    unlimited: 'unlimited',
+    included: 'included',
+    notIncluded: 'not included',
+  },
+  buy: 'Buy {{tier}}',
+  restore: 'Restore Purchases',
+  restoreHint:
+    'This store account already pays for {{tier}}. Tap Restore Purchases to use it here.',
+  terms: 'Terms',
+  privacy: 'Privacy',
+  renewalTerms:
+    'Renews automatically at this price until you cancel. Cancel in your store account, at least 24 hours before it renews.',
+  manage: {
+    app_store: 'Manage in the App Store',
+    play_store: 'Manage in Google Play',
+  },
+  otherStore: {
+    app_store:
+      'This plan is billed through the App Store. Change or cancel it on an iPhone, or at account.apple.com.',
+    play_store: 'This plan was bought in another app store. Change or cancel it there.',
+  },
+  askOwner: 'Only the family’s owner can change the plan. Ask {{name}}.',
+  offline: 'Prices and purchases need a connection.',
+  unavailable: 'The store isn’t answering. Check that you’re signed in to it.',
+  notOffered: 'Your store doesn’t offer {{tier}} right now.',
+  thanks: 'Thank you! It’s ready for everyone in the family.',
+  outcomes: {
+    purchased: 'Welcome to {{tier}}',
+    restored: '{{tier}} is restored',
+    changeScheduled: 'Your new {{tier}} plan starts at the next renewal.',
+    pending: 'Waiting for approval. Your plan starts as soon as the store confirms the payment.',
+    unconfirmed:
+      'The store took your payment, but we couldn’t confirm it yet. We’ll try again by ourselves, so don’t buy again.',
+    purchaseCancelled: 'Purchase cancelled. Your plan hasn’t changed.',
+    purchaseFailed: 'The purchase didn’t go through. Your plan hasn’t changed.',
+    restoreCancelled: 'Restore cancelled. Your plan hasn’t changed.',
+    restoreFailed: 'Couldn’t restore your purchases. Your plan hasn’t changed.',
+    nothingToRestore: 'This store account has no active subscription. Your plan hasn’t changed.',
+    offline: 'This needs a connection. Your plan hasn’t changed.',
+  },
+};
