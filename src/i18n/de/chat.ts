@@ -1,4 +1,48 @@
 import type { chat as english } from '../en/chat';
 import type { Translation } from '../translation';
 
-export const chat: Translation<typeof english> = {};
+export const chat: Translation<typeof english> = {
+  title: 'Chat',
+  familyThread: 'Familie',
+  directThreads: 'Direktnachrichten',
+  startThread: 'Chat beginnen',
+  you: 'Du',
+  photo: 'Foto',
+  photoFrom: 'Foto von {{name}}',
+  noMessages: 'Noch keine Nachrichten',
+  familyEmptyMessage: 'Sag Hallo. Alle im Familienchat sehen es.',
+  directEmptyMessage: 'Nur du und {{name}} könnt diesen Chat lesen.',
+  aloneTitle: 'Bisher bist nur du hier',
+  aloneMessage: 'Wer der Familie beitritt und chatten darf, erscheint hier.',
+  unreadCount_one: '{{count}} ungelesene Nachricht',
+  unreadCount_other: '{{count}} ungelesene Nachrichten',
+  manyUnread: 'Mehr als 99 ungelesene Nachrichten',
+  newMessage: 'Neue Nachricht',
+  newMessages: 'Neue Nachrichten',
+  showLatest: 'Neueste Nachrichten anzeigen',
+  message: 'Nachricht',
+  messageOptions: 'Zeigt Optionen für diese Nachricht',
+  send: 'Senden',
+  addPhoto: 'Foto hinzufügen',
+  removePhoto: 'Foto entfernen',
+  photoReady: 'Schreib etwas dazu oder sende es so.',
+  sending: 'Wird gesendet …',
+  sent: 'Gesendet',
+  read: 'Gelesen',
+  readBy: 'Gelesen von {{names}}',
+  readByEveryone: 'Von allen gelesen',
+  lastTwoNames: '{{first}} und {{last}}',
+  copy: 'Text kopieren',
+  copied: 'Kopiert',
+  openLink: 'Link öffnen',
+  linkFailed: 'Keine App auf diesem Handy kann den Link öffnen.',
+  deleteMessage: 'Nachricht löschen',
+  deleteTitle: 'Diese Nachricht für alle löschen?',
+  notWritable:
+    'Du kannst {{name}} gerade nicht schreiben. Die Eltern entscheiden, wer chatten darf.',
+  partnerLeft: '{{name}} gehört nicht mehr zur Familie.',
+  permissionsHint:
+    '{{name}} kann den Eltern immer schreiben. Wähle, wem noch. Das gilt in beide Richtungen.',
+  permissionsParentsOnly:
+    '{{name}} kann den Eltern immer schreiben. Sonst steht noch niemand zur Wahl.',
+};

@@ -1,4 +1,50 @@
 import type { notes as english } from '../en/notes';
 import type { Translation } from '../translation';
 
-export const notes: Translation<typeof english> = {};
+export const notes: Translation<typeof english> = {
+  title: 'Notizen',
+  note: 'Notiz',
+  noteCount_one: '{{count}} Notiz',
+  noteCount_other: '{{count}} Notizen',
+  emptyTitle: 'Noch keine Notizen',
+  emptyMessage:
+    'Hier ist Platz für das WLAN-Passwort, Rezepte oder Geschenkideen. Du wählst, wer was sieht.',
+  emptyMessageShared: 'Notizen, die mit dir geteilt werden, erscheinen hier.',
+  search: 'Notizen durchsuchen',
+  clearSearch: 'Suche löschen',
+  noMatches: 'Keine passende Notiz',
+  noMatchesMessage: 'Versuch ein anderes Wort.',
+  newNote: 'Neue Notiz',
+  editNote: 'Notiz bearbeiten',
+  deleteNote: 'Notiz löschen',
+  noteTitle: 'Titel',
+  body: 'Text',
+  bodyPlaceholder: 'Schreib etwas auf …',
+  copy: 'Notiz kopieren',
+  copied: 'Kopiert',
+  photos: 'Fotos',
+  photo: 'Foto {{number}}',
+  addPhoto: 'Foto hinzufügen',
+  removePhoto: 'Foto {{number}} entfernen',
+  photoLimit: 'Eine Notiz fasst bis zu {{max}} Fotos.',
+  pinned: 'Angeheftet',
+  pinToTop: 'Oben anheften',
+  pin: '{{title}} anheften',
+  unpin: '{{title}} lösen',
+  visibility: 'Wer sieht das?',
+  visibilities: {
+    private: 'Nur ich',
+    family: 'Die Familie',
+    members: 'Ausgewählte',
+  },
+  visibilityHints: {
+    private: 'Niemand sonst sieht sie, auch die Eltern nicht.',
+    family: 'Eltern, Erwachsene und Kinder können sie lesen.',
+    members: 'Nur wen du auswählst, kann sie lesen.',
+  },
+  shareWith: 'Teilen mit',
+  chooseMember: 'Wähle mindestens eine Person.',
+  unsavedDraft: 'Du hast Text, der noch nicht gespeichert ist.',
+  continueDraft: 'Weiterschreiben',
+  draftRestored: 'Dein ungespeicherter Text ist wieder da.',
+};

@@ -1,4 +1,47 @@
 import type { chat as english } from '../en/chat';
 import type { Translation } from '../translation';
 
-export const chat: Translation<typeof english> = {};
+export const chat: Translation<typeof english> = {
+  title: 'Chat',
+  familyThread: 'Familia',
+  directThreads: 'Mensajes directos',
+  startThread: 'Empezar un chat',
+  you: 'Tú',
+  photo: 'Foto',
+  photoFrom: 'Foto de {{name}}',
+  noMessages: 'Aún no hay mensajes',
+  familyEmptyMessage: 'Saluda. Lo verán todos en el chat familiar.',
+  directEmptyMessage: 'Solo tú y {{name}} podéis leer este chat.',
+  aloneTitle: 'De momento solo estás tú',
+  aloneMessage: 'Aquí aparecerá quien se una a la familia y tenga chat.',
+  unreadCount_one: '{{count}} mensaje sin leer',
+  unreadCount_other: '{{count}} mensajes sin leer',
+  manyUnread: 'Más de 99 mensajes sin leer',
+  newMessage: 'Mensaje nuevo',
+  newMessages: 'Mensajes nuevos',
+  showLatest: 'Ver los últimos mensajes',
+  message: 'Mensaje',
+  messageOptions: 'Muestra las opciones de este mensaje',
+  send: 'Enviar',
+  addPhoto: 'Añadir una foto',
+  removePhoto: 'Quitar la foto',
+  photoReady: 'Añade un texto o envíala tal cual.',
+  sending: 'Enviando…',
+  sent: 'Enviado',
+  read: 'Leído',
+  readBy: 'Leído por {{names}}',
+  readByEveryone: 'Leído por todos',
+  lastTwoNames: '{{first}} y {{last}}',
+  copy: 'Copiar texto',
+  copied: 'Copiado',
+  openLink: 'Abrir enlace',
+  linkFailed: 'Ninguna app de este teléfono puede abrir ese enlace.',
+  deleteMessage: 'Eliminar mensaje',
+  deleteTitle: '¿Eliminar este mensaje para todos?',
+  notWritable: 'Ahora no puedes escribir a {{name}}. Los padres deciden quién puede chatear.',
+  partnerLeft: '{{name}} ya no está en la familia.',
+  permissionsHint:
+    '{{name}} siempre puede escribir a los padres. Elige a quién más. Vale en ambos sentidos.',
+  permissionsParentsOnly:
+    '{{name}} siempre puede escribir a los padres. Aún no hay nadie más para elegir.',
+};

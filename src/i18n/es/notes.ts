@@ -1,4 +1,50 @@
 import type { notes as english } from '../en/notes';
 import type { Translation } from '../translation';
 
-export const notes: Translation<typeof english> = {};
+export const notes: Translation<typeof english> = {
+  title: 'Notas',
+  note: 'Nota',
+  noteCount_one: '{{count}} nota',
+  noteCount_other: '{{count}} notas',
+  emptyTitle: 'Aún no hay notas',
+  emptyMessage:
+    'Guarda aquí la clave del wifi, una receta o ideas de regalos. Tú eliges quién ve cada nota.',
+  emptyMessageShared: 'Aquí aparecerán las notas que compartan contigo.',
+  search: 'Buscar notas',
+  clearSearch: 'Borrar búsqueda',
+  noMatches: 'Ninguna nota coincide',
+  noMatchesMessage: 'Prueba con otra palabra.',
+  newNote: 'Nueva nota',
+  editNote: 'Editar nota',
+  deleteNote: 'Eliminar nota',
+  noteTitle: 'Título',
+  body: 'Texto',
+  bodyPlaceholder: 'Escribe algo…',
+  copy: 'Copiar nota',
+  copied: 'Copiado',
+  photos: 'Fotos',
+  photo: 'Foto {{number}}',
+  addPhoto: 'Añadir una foto',
+  removePhoto: 'Quitar la foto {{number}}',
+  photoLimit: 'Una nota admite hasta {{max}} fotos.',
+  pinned: 'Fijada',
+  pinToTop: 'Fijar arriba',
+  pin: 'Fijar {{title}}',
+  unpin: 'Dejar de fijar {{title}}',
+  visibility: 'Quién puede verla',
+  visibilities: {
+    private: 'Solo yo',
+    family: 'La familia',
+    members: 'Algunos miembros',
+  },
+  visibilityHints: {
+    private: 'Nadie más puede verla, ni siquiera los padres.',
+    family: 'Pueden leerla padres, adultos y niños.',
+    members: 'Solo pueden leerla las personas que elijas.',
+  },
+  shareWith: 'Compartir con',
+  chooseMember: 'Elige al menos a una persona.',
+  unsavedDraft: 'Tienes texto sin guardar.',
+  continueDraft: 'Seguir escribiendo',
+  draftRestored: 'Hemos recuperado tu texto sin guardar.',
+};

@@ -1,0 +1,13 @@
+import type { Note } from './types';
+
+import type { Member } from '@/lib/api/types';
+import { hasRole, isParent } from '@/lib/roles';
+
+export function canWriteNotes(member: Member): boolean {
+  return member.status === 'active' && (isParent(member) || hasRole(member, 'adult'));
+}
+
+/** Parents take over a shared note once its author can no longer change it. */
+export function canEditNote(member: Member, note: Note, author: Member | undefined): boolean {
+  return author && canWriteNotes(author) ? note.author_id === member.id : isParent(member);
+}

@@ -1,0 +1,3 @@
+export { canWriteNotes } from './permissions';
+export { searchNotes, sortNotes } from './selectors';
+export type { Note } from './types';
