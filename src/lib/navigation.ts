@@ -1,4 +1,5 @@
 import {
+  CommonActions,
   createNavigationContainerRef,
   type NavigatorScreenParams,
   type RouteProp,
@@ -33,6 +34,8 @@ export type Destination = {
 /** For navigation from outside a screen, such as a tapped notification. */
 export const navigationRef = createNavigationContainerRef<ScreenParams>();
 
-export function openDestination(destination: Destination): void {
-  if (navigationRef.isReady()) navigationRef.navigate(destination as never);
+export function openDestination({ name, params }: Destination): void {
+  if (!navigationRef.isReady()) return;
+  // There is one tab navigator, so return to it instead of pushing another.
+  navigationRef.dispatch(CommonActions.navigate(name, params, { pop: name === 'Tabs' }));
 }
