@@ -4,11 +4,15 @@ export type HealthItem = RecordOf<'health-items'>;
 export type HealthItemType = HealthItem['type'];
 export type DoseLog = RecordOf<'dose-logs'>;
 
-/** One occurrence of a medication. date and time (`HH:mm`) are in the family's time zone. */
-export interface Dose {
-  item: HealthItem;
+/** A date (`yyyy-MM-dd`) and a time (`HH:mm`) in the family's time zone. */
+export interface WallClock {
   date: string;
   time: string;
+}
+
+/** One occurrence of a medication. */
+export interface Dose extends WallClock {
+  item: HealthItem;
   /** Earliest first. Empty means "not recorded", and more than one means "marked twice". */
   logs: DoseLog[];
 }

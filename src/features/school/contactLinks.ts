@@ -1,0 +1,13 @@
+export function isPhoneNumber(text: string): boolean {
+  return /^\+?[ ()./-]*([0-9][ ()./-]*){3,}$/.test(text);
+}
+
+/** Drops the "(0)" of "+49 (0)30 …", which is not dialled after a country code. */
+export function getPhoneUrl(phone: string): string {
+  const dialledPhone = phone.startsWith('+') ? phone.replace('(0)', '') : phone;
+  return `tel:${dialledPhone.replace(/[^+0-9]/g, '')}`;
+}
+
+export function getMailUrl(email: string): string {
+  return `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
+}

@@ -1,0 +1,2 @@
+export { LessonsTodayCard } from './LessonsTodayCard';
+export { canSeeSchool } from './permissions';
