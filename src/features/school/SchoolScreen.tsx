@@ -8,7 +8,7 @@ import { NotesTab } from './NotesTab';
 import { TimetableTab } from './TimetableTab';
 import { useSchoolClock } from './hooks';
 import { canSeeSchool, getSchoolChildren } from './permissions';
-import { SCHOOL_TABS } from './types';
+import { SCHOOL_TABS, type SchoolTab } from './types';
 
 import {
   Chip,
@@ -45,7 +45,7 @@ export function SchoolScreen({ route }: ScreenProps<'School'>) {
   const viewer = useCurrentMember();
   const children = getSchoolChildren(viewer, useActiveMembers());
   const [selectedId, setSelectedId] = useState(route.params?.childId);
-  const [tab, setTab] = useState(route.params?.tab ?? 'timetable');
+  const [tab, setTab] = useState<SchoolTab>(route.params?.tab ?? 'timetable');
   const child = children.find(({ id }) => id === selectedId) ?? children[0];
 
   if (!child) {
@@ -82,7 +82,7 @@ export function SchoolScreen({ route }: ScreenProps<'School'>) {
               ))}
             </ChipScroller>
           )}
-          <Tabs
+          <Tabs<SchoolTab>
             options={SCHOOL_TABS.map((value) => ({ value, label: t(`school.${value}.tab`) }))}
             value={tab}
             onChange={setTab}
