@@ -1,14 +1,32 @@
 import type { ExpoConfig } from 'expo/config';
-import { type ConfigPlugin, withGradleProperties } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  type ConfigPlugin,
+  withAndroidManifest,
+  withGradleProperties,
+} from 'expo/config-plugins';
+
+import englishStrings from './assets/locales/en.json';
 
 const BRAND_COLOR = '#0A4A4A';
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.porchlight.family';
+const ANDROID_MAPS_KEY = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+const IOS_MAPS_KEY = process.env.GOOGLE_MAPS_IOS_API_KEY;
 
 /** AsyncStorage's default of 6 MB on Android is too small for a large family's cache. */
 const withLargerAsyncStorage: ConfigPlugin = (config) =>
   withGradleProperties(config, (gradle) => {
     gradle.modResults.push({ type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '200' });
     return gradle;
+  });
+
+/** Google Play requires this flag of an app that sends a child's location to their parents. */
+const withChildMonitoringFlag: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (manifest) => {
+    const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } = AndroidConfig.Manifest;
+    const application = getMainApplicationOrThrow(manifest.modResults);
+    addMetaDataItemToMainApplication(application, 'isMonitoringTool', 'child_monitoring');
+    return manifest;
   });
 
 const config: ExpoConfig = {
@@ -29,7 +47,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: { CFBundleAllowMixedLocalizations: true, ...englishStrings.ios },
   },
   android: {
     package: APPLICATION_ID,
@@ -41,10 +59,14 @@ const config: ExpoConfig = {
       backgroundColor: BRAND_COLOR,
     },
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // Libraries declare these for features that the app does not use.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
     ],
   },
   plugins: [
@@ -57,8 +79,26 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-calendar', { writeOnlyAccess: true, remindersPermission: false }],
+    [
+      'expo-location',
+      {
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'react-native-maps',
+      { androidGoogleMapsApiKey: ANDROID_MAPS_KEY, iosGoogleMapsApiKey: IOS_MAPS_KEY },
+    ],
   ],
-  extra: { apiUrl: process.env.API_URL, sentryDsn: process.env.SENTRY_DSN },
+  extra: {
+    apiUrl: process.env.API_URL,
+    sentryDsn: process.env.SENTRY_DSN,
+    hasMapsKey: { android: Boolean(ANDROID_MAPS_KEY), ios: Boolean(IOS_MAPS_KEY) },
+  },
 };
 
-export default withLargerAsyncStorage(config);
+export default withChildMonitoringFlag(withLargerAsyncStorage(config));

@@ -1,0 +1,135 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  describeFix,
+  describePosition,
+  formatAge,
+  formatCountdown,
+  joinDetails,
+} from './descriptions';
+import { requestLocation } from './requests';
+import {
+  findLocation,
+  getLastPosition,
+  getRemainingMs,
+  getRequestEndTime,
+  isOutcomeCurrent,
+} from './selectors';
+import type { ChildLocation, LocationRequest } from './types';
+import { useLatestRequest } from './useLatestRequest';
+
+import { Avatar, Button, Icon, type IconName, Row, Text } from '@/components';
+import type { Member } from '@/lib/api/types';
+import { useOnlineAction } from '@/store/onlineAction';
+import { useRecords, useReplica } from '@/store/records';
+import { type ColorName, spacing } from '@/theme';
+
+const STATUS_APPEARANCES = {
+  pending: { icon: 'time-outline', color: 'safety' },
+  shared: { icon: 'checkmark-circle-outline', color: 'lists' },
+  declined: { icon: 'close-circle-outline', color: 'rewards' },
+  unavailable: { icon: 'alert-circle-outline', color: 'rewards' },
+  expired: { icon: 'hourglass-outline', color: 'rewards' },
+} as const satisfies Record<LocationRequest['status'], { icon: IconName; color: ColorName }>;
+
+interface ChildStatusRowProps {
+  child: Member;
+  /** Shows the child's position on the map. Left out when there is no map. */
+  onShowOnMap?(): void;
+}
+
+export function ChildStatusRow({ child, onShowOnMap }: ChildStatusRowProps) {
+  const { t } = useTranslation();
+  const location = findLocation(useRecords('child-locations'), child.id);
+  if (location && child.user_id !== null) {
+    return <SharingChildRow child={child} location={location} onShowOnMap={onShowOnMap} />;
+  }
+  return (
+    <Row
+      leading={<Avatar member={child} size={40} />}
+      title={child.display_name}
+      detail={t(child.user_id === null ? 'safety.noLogin' : 'safety.sharingOff')}
+    />
+  );
+}
+
+function SharingChildRow({
+  child,
+  location,
+  onShowOnMap,
+}: ChildStatusRowProps & { location: ChildLocation }) {
+  const { t } = useTranslation();
+  const replica = useReplica();
+  const places = useRecords('safe-places');
+  const { request, now } = useLatestRequest(child.id);
+  const { run, isRunning } = useOnlineAction(() => requestLocation(replica, child.id));
+  const position = getLastPosition(location, now);
+  const isPending = request?.status === 'pending';
+  const name = child.display_name;
+
+  return (
+    <View>
+      <Row
+        leading={<Avatar member={child} size={40} />}
+        title={joinDetails(name, position && describePosition(position, places))}
+        detail={position ? describeFix(position, now) : t('safety.noLocation')}
+        onPress={position ? onShowOnMap : undefined}
+      />
+      <View style={styles.footer}>
+        {request && (isPending || isOutcomeCurrent(request, position, now)) && (
+          <RequestStatusLine request={request} now={now} />
+        )}
+        {location.permission === 'denied' && (
+          <StatusLine icon="lock-closed-outline" text={t('safety.deniedForParent', { name })} />
+        )}
+        {location.permission !== 'background' && places.length > 0 && (
+          <StatusLine icon="notifications-off-outline" text={t('safety.alertsOff')} />
+        )}
+        {!isPending && (
+          <Button
+            isCompact
+            variant="tinted"
+            color="safety"
+            icon="locate-outline"
+            label={t('safety.requestLocation')}
+            accessibilityLabel={`${t('safety.requestLocation')}, ${name}`}
+            isLoading={isRunning}
+            onPress={run}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+function RequestStatusLine({ request, now }: { request: LocationRequest; now: Date }) {
+  const { t } = useTranslation();
+  const time =
+    request.status === 'pending'
+      ? t('safety.timeLeft', { time: formatCountdown(getRemainingMs(request, now)) })
+      : formatAge(getRequestEndTime(request), now);
+  const text = joinDetails(t(`safety.status.${request.status}`), time);
+  return <StatusLine {...STATUS_APPEARANCES[request.status]} text={text} />;
+}
+
+function StatusLine(props: { icon: IconName; color?: ColorName; text: string }) {
+  const { icon, color = 'secondaryText', text } = props;
+  return (
+    <View style={styles.line}>
+      <View style={styles.lineIcon}>
+        <Icon name={icon} color={color} size={18} />
+      </View>
+      <Text variant="detail" color={color} style={styles.lineText}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  lineIcon: { width: 40, alignItems: 'center' },
+  lineText: { flex: 1 },
+});

@@ -1,0 +1,2 @@
+export { ChildSafetyActions } from './ChildSafetyActions';
+export { PickupRequestsCard } from './PickupRequestsCard';

@@ -1,5 +1,0 @@
-import type { Maps } from '../interfaces/maps';
-
-export function createMaps(): Maps {
-  return {};
-}
