@@ -55,7 +55,8 @@ def insert_real_ids(case, member):
 def test_response_is_documented_and_no_server_error(case, parent):
     with transaction.atomic():
         insert_real_ids(case, parent)
-        headers = {"Authorization": f"Bearer {issue_tokens(parent.user)['access_token']}"}
+        token = issue_tokens(parent.user)["access_token"]
+        headers = {"Authorization": f"Bearer {token}", "Accept-Encoding": "identity"}
         response = case.call(app=application, headers=headers)
         transaction.set_rollback(True)
 

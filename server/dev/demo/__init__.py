@@ -31,7 +31,6 @@ FEATURE_MODULES = [
     school,
     health,
     safety,
-    billing,
     notifications,
 ]
 
@@ -50,5 +49,7 @@ def create_demo_family(
         demo = add_demo_members(write, login_suffix)
         for module in FEATURE_MODULES if with_records else []:
             module.add_demo_records(write, demo)
+        if with_records and tier == Tier.PREMIUM:
+            billing.add_demo_records(write, demo)
         write.update_record(write.family, tier=tier)
     return demo

@@ -15,6 +15,7 @@ EVERY_MINUTE = crontab()
 SCHEDULED_TASKS = {
     "porchlight.safety.tasks.expire_location_requests": EVERY_MINUTE,
     "porchlight.safety.tasks.erase_old_safety_records": HOURLY,
+    "porchlight.billing.tasks.check_subscriptions": HOURLY,
     "porchlight.exports.tasks.delete_expired_exports": HOURLY,
     "porchlight.members.tasks.purge_deleted_data": HOURLY,
     "porchlight.analytics.tasks.delete_expired_events": NIGHTLY,
