@@ -19,7 +19,7 @@
 
   <h2>{% translate "Analytics and crash reports" %}</h2>
   <p>{% translate "Analytics are off until an adult turns them on. We then store the names of opened screens and the time, without your account, for 90 days on our own server." %}</p>
-  <p>{% translate "If the app crashes, it may send the error’s type and place in the code, the phone model, the system version and a random installation ID to Sentry. We attach no name, account or family content." %}</p>
+  <p>{% translate "If the app crashes, it may send technical details to Sentry, such as the error’s type and place in the code, the phone model, the system version and a random installation ID. We attach no name, account or family content." %}</p>
 
   <h2>{% translate "Other companies" %}</h2>
   <p>{% translate "Apple and Google handle purchases, so we never see your card. They also deliver push notifications, which carry no family content. Google Maps draws the map, and learns which area is shown. The operator’s hosting and email providers process data on its behalf." %}</p>
