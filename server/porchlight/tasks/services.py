@@ -135,7 +135,7 @@ def complete_task(
     if task.repeat != Repeat.NONE and not task.has_successor:
         successor = create_successor(task, write=write, completed_at=completed_at)
         if successor.assignee_id != task.assignee_id:
-            notify_assignee(successor, write=write, actor=actor, type="task_assigned")
+            notify_assignee(successor, write=write, actor=actor, type="task_rotated")
 
 
 def add_task_transaction(

@@ -1,3 +1,19 @@
+import { RoutineEditorScreen } from './RoutineEditorScreen';
+import { RoutineScreen } from './RoutineScreen';
+import { routineReminders } from './reminders';
+
 import type { Feature } from '@/lib/feature';
 
-export const routinesFeature: Feature = {};
+declare module '@/lib/navigation' {
+  interface ScreenParams {
+    Routine: { routineId: string };
+    /** assigneeId presets a new routine's assignee. */
+    RoutineEditor: { routineId?: string; assigneeId?: string };
+  }
+}
+
+export const routinesFeature: Feature = {
+  screens: { Routine: RoutineScreen },
+  editors: { RoutineEditor: RoutineEditorScreen },
+  reminderSources: [routineReminders],
+};

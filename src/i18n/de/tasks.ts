@@ -1,4 +1,91 @@
 import type { tasks as english } from '../en/tasks';
 import type { Translation } from '../translation';
 
-export const tasks: Translation<typeof english> = {};
+export const tasks: Translation<typeof english> = {
+  "title": "Aufgaben",
+  "task": "Aufgabe",
+  "sections": {
+    "open": "Offen",
+    "routines": "Routinen",
+    "done": "Erledigt"
+  },
+  "groups": {
+    "today": "Heute",
+    "week": "Nächste 7 Tage",
+    "later": "Später",
+    "undated": "Jederzeit",
+    "submitted": "Abgegeben"
+  },
+  "newTask": "Neue Aufgabe",
+  "addTask": "Aufgabe hinzufügen",
+  "editTask": "Aufgabe bearbeiten",
+  "deleteTask": "Aufgabe löschen",
+  "taskTitle": "Was ist zu tun?",
+  "notes": "Notizen",
+  "assignee": "Wer macht’s",
+  "nobody": "Noch niemand",
+  "pet": "Für ein Haustier",
+  "due": "Fällig",
+  "dueDate": "Fälligkeitsdatum",
+  "dueTime": "Uhrzeit",
+  "dueDateRange": "Wähle ein Datum zwischen 2000 und 2100.",
+  "timeAndReminder": "Uhrzeit und Erinnerung",
+  "localTime": "{{time}} bei dir vor Ort",
+  "dueAt": "Fällig um {{time}}",
+  "dueToday": "Heute fällig",
+  "dueYesterday": "Seit gestern fällig",
+  "daysOverdue_one": "Seit {{count}} Tag fällig",
+  "daysOverdue_other": "Seit {{count}} Tagen fällig",
+  "repeat": "Wiederholen",
+  "repeats": {
+    "none": "Nie",
+    "daily": "Täglich",
+    "weekdays": "Montag bis Freitag",
+    "weekly": "Wöchentlich",
+    "biweekly": "Alle zwei Wochen",
+    "monthly": "Monatlich",
+    "yearly": "Jährlich"
+  },
+  "takeTurns": "Abwechseln",
+  "takeTurnsHint": "Tippe zwei oder mehr Personen in ihrer Reihenfolge an.",
+  "takesTurns": "abwechselnd",
+  "photoProof": "Fotonachweis",
+  "photoProofDetail": "Ein Elternteil prüft zuerst das Foto",
+  "needsPhoto": "Mit Foto",
+  "viewPhoto": "Foto ansehen",
+  "markDone": "Als erledigt markieren",
+  "finishWithPhoto": "Mit Foto abschließen",
+  "reopen": "Wieder öffnen",
+  "reopenToEdit": "Diese Aufgabe ist erledigt. Öffne sie wieder, um Person, Termin oder Punkte zu ändern.",
+  "waitingForParent": "Wartet auf Bestätigung",
+  "sentPhoto": "{{name}} hat ein Foto geschickt",
+  "sendBack": "Zurückgeben",
+  "sendBackReason": "Was fehlt noch?",
+  "reasons": {
+    "notFinished": "Fast geschafft, weiter so",
+    "unclearPhoto": "Bitte mach ein neues Foto"
+  },
+  "sentBack": "Zurückgegeben: {{reason}}",
+  "doneToast": "„{{name}}“ erledigt",
+  "doneWithPoints_one": "+{{count}} Punkt für „{{name}}“",
+  "doneWithPoints_other": "+{{count}} Punkte für „{{name}}“",
+  "photoSent": "Super! Ein Elternteil prüft dein Foto.",
+  "reopened": "„{{name}}“ ist wieder offen",
+  "pointsSpent": "Diese Punkte sind schon ausgegeben. Bitte ein Elternteil, die Aufgabe wieder zu öffnen.",
+  "tooEarly": "Das kannst du ab dem {{date}} erledigen.",
+  "emptyTitle": "Noch keine Aufgaben",
+  "allDoneTitle": "Alles erledigt!",
+  "emptyMessage": "Verteile die Aufgaben, und alle sehen, was sie zu tun haben.",
+  "emptyMessageAssignee": "Neue Aufgaben für dich erscheinen hier.",
+  "noneDoneTitle": "Zuletzt nichts erledigt",
+  "noneDoneMessage": "Hake eine Aufgabe ab, dann landet sie hier.",
+  "reminderBody": "Diese Aufgabe ist jetzt fällig.",
+  "reminderBodyFor": "Jetzt fällig für {{name}}.",
+  "notifications": {
+    "assigned": "{{name}} hat dir eine Aufgabe gegeben",
+    "turn": "Du bist als Nächstes dran",
+    "submitted": "{{name}} hat ein Foto zur Bestätigung geschickt",
+    "approved": "{{name}} hat deine Aufgabe bestätigt",
+    "sentBack": "{{name}} hat deine Aufgabe zurückgegeben"
+  }
+};

@@ -1,1 +1,62 @@
-export const routines = {};
+export const routines = {
+  "newRoutine": "New routine",
+  "createRoutine": "Create a routine",
+  "editRoutine": "Edit routine",
+  "deleteRoutine": "Delete routine",
+  "routineName": "Routine name",
+  "startFromTemplate": "Or start from a template",
+  "assignee": "Whose routine",
+  "chooseMember": "Choose whose routine this is.",
+  "days": "Days",
+  "chooseDay": "Choose at least one day.",
+  "steps": "Steps",
+  "stepNumber": "Step {{number}}",
+  "addStep": "Add a step",
+  "addOneStep": "Add at least one step.",
+  "stepLimit": "Up to {{max}} steps",
+  "moveUp": "Move step {{number}} up",
+  "moveDown": "Move step {{number}} down",
+  "removeStep": "Remove step {{number}}",
+  "points": "Points for finishing",
+  "reminder": "Reminder",
+  "reminderTime": "Time",
+  "reminderBody": "Time for your routine!",
+  "reminderBodyFor": "Time for {{name}}’s routine.",
+  "everyDay": "Every day",
+  "workingDays": "Monday to Friday",
+  "otherDays": "Other days",
+  "allDone": "All done!",
+  "dayOff": "Day off",
+  "dayOffNotice": "This routine has the day off.",
+  "pastDayNotice": "Only a parent can change an earlier day.",
+  "unassigned": "Nobody yet",
+  "unassignedNotice": "Edit this routine to give it to someone.",
+  "streak_one": "{{count}} in a row",
+  "streak_other": "{{count}} in a row",
+  "emptyTitle": "No routines yet",
+  "emptyMessage": "Mornings go better step by step. Start from a template.",
+  "emptyMessageChild": "When a parent makes one for you, it shows up here.",
+  "templates": {
+    "morning": {
+      "name": "Morning",
+      "step1": "Get dressed",
+      "step2": "Eat breakfast",
+      "step3": "Brush teeth",
+      "step4": "Pack school bag"
+    },
+    "bedtime": {
+      "name": "Bedtime",
+      "step1": "Put toys away",
+      "step2": "Pyjamas on",
+      "step3": "Brush teeth",
+      "step4": "Story time"
+    },
+    "homework": {
+      "name": "Homework",
+      "step1": "Clear the desk",
+      "step2": "Do the homework",
+      "step3": "Read for ten minutes",
+      "step4": "Pack for tomorrow"
+    }
+  }
+};

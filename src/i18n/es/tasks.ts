@@ -1,4 +1,91 @@
 import type { tasks as english } from '../en/tasks';
 import type { Translation } from '../translation';
 
-export const tasks: Translation<typeof english> = {};
+export const tasks: Translation<typeof english> = {
+  "title": "Tareas",
+  "task": "Tarea",
+  "sections": {
+    "open": "Pendientes",
+    "routines": "Rutinas",
+    "done": "Hechas"
+  },
+  "groups": {
+    "today": "Hoy",
+    "week": "Próximos 7 días",
+    "later": "Más adelante",
+    "undated": "Sin fecha",
+    "submitted": "Entregadas"
+  },
+  "newTask": "Nueva tarea",
+  "addTask": "Añadir una tarea",
+  "editTask": "Editar tarea",
+  "deleteTask": "Eliminar tarea",
+  "taskTitle": "¿Qué hay que hacer?",
+  "notes": "Notas",
+  "assignee": "Quién la hace",
+  "nobody": "Nadie todavía",
+  "pet": "Para una mascota",
+  "due": "Vence",
+  "dueDate": "Fecha límite",
+  "dueTime": "Hora límite",
+  "dueDateRange": "Elige una fecha entre 2000 y 2100.",
+  "timeAndReminder": "Hora y recordatorio",
+  "localTime": "{{time}} donde estás",
+  "dueAt": "Vence a las {{time}}",
+  "dueToday": "Vence hoy",
+  "dueYesterday": "Venció ayer",
+  "daysOverdue_one": "{{count}} día de retraso",
+  "daysOverdue_other": "{{count}} días de retraso",
+  "repeat": "Repetir",
+  "repeats": {
+    "none": "Nunca",
+    "daily": "Cada día",
+    "weekdays": "De lunes a viernes",
+    "weekly": "Cada semana",
+    "biweekly": "Cada dos semanas",
+    "monthly": "Cada mes",
+    "yearly": "Cada año"
+  },
+  "takeTurns": "Por turnos",
+  "takeTurnsHint": "Toca a dos o más personas, en el orden de sus turnos.",
+  "takesTurns": "por turnos",
+  "photoProof": "Foto de prueba",
+  "photoProofDetail": "Tu madre o padre revisa antes la foto",
+  "needsPhoto": "Con foto",
+  "viewPhoto": "Ver la foto",
+  "markDone": "Marcar como hecha",
+  "finishWithPhoto": "Terminar con una foto",
+  "reopen": "Reabrir",
+  "reopenToEdit": "Esta tarea está hecha. Reábrela para cambiar quién la hace, cuándo o sus puntos.",
+  "waitingForParent": "Espera aprobación",
+  "sentPhoto": "{{name}} envió una foto",
+  "sendBack": "Devolver",
+  "sendBackReason": "¿Qué falta todavía?",
+  "reasons": {
+    "notFinished": "Ya casi está, sigue así",
+    "unclearPhoto": "Haz otra foto, por favor"
+  },
+  "sentBack": "Devuelta: {{reason}}",
+  "doneToast": "«{{name}}» hecha",
+  "doneWithPoints_one": "+{{count}} punto por «{{name}}»",
+  "doneWithPoints_other": "+{{count}} puntos por «{{name}}»",
+  "photoSent": "¡Muy bien! Ahora revisarán tu foto.",
+  "reopened": "«{{name}}» vuelve a estar pendiente",
+  "pointsSpent": "Estos puntos ya se gastaron. Pide a tu madre o padre que reabra la tarea.",
+  "tooEarly": "Podrás hacerla a partir del {{date}}.",
+  "emptyTitle": "Aún no hay tareas",
+  "allDoneTitle": "¡Todo hecho!",
+  "emptyMessage": "Reparte las tareas y cada cual verá las suyas.",
+  "emptyMessageAssignee": "Tus nuevas tareas aparecerán aquí.",
+  "noneDoneTitle": "Nada terminado últimamente",
+  "noneDoneMessage": "Marca una tarea y pasará aquí.",
+  "reminderBody": "Esta tarea vence ahora.",
+  "reminderBodyFor": "Vence ahora para {{name}}.",
+  "notifications": {
+    "assigned": "{{name}} te asignó una tarea",
+    "turn": "Ahora te toca a ti",
+    "submitted": "{{name}} envió una foto para aprobar",
+    "approved": "{{name}} aprobó tu tarea",
+    "sentBack": "{{name}} te devolvió la tarea"
+  }
+};

@@ -1,0 +1,63 @@
+import { randomUUID } from 'expo-crypto';
+import type { TFunction } from 'i18next';
+import * as z from 'zod/mini';
+
+import { EVERY_DAY, type Routine, type RoutineStep, WORKING_DAYS } from './types';
+
+import { MAX_POINTS } from '@/features/rewards/public';
+import { i18n } from '@/i18n';
+import { parseDecimal } from '@/lib/text';
+import { integerText, MAX_TITLE_LENGTH, optionalText, requiredText } from '@/lib/validation';
+
+export const routineSchema = z.object({
+  name: requiredText(),
+  assignee_id: z.string().check(z.minLength(1, { error: () => i18n.t('routines.chooseMember') })),
+  weekdays: z
+    .array(z.number())
+    .check(z.minLength(1, { error: () => i18n.t('routines.chooseDay') })),
+  steps: z.array(z.object({ id: z.string(), title: optionalText(MAX_TITLE_LENGTH) })).check(
+    z.refine((steps) => steps.some(({ title }) => title !== ''), {
+      error: () => i18n.t('routines.addOneStep'),
+      path: [0, 'title'],
+    }),
+  ),
+  points: integerText(0, MAX_POINTS, { isOptional: true }),
+  reminder_time: z.nullable(z.string()),
+});
+
+export type RoutineValues = z.infer<typeof routineSchema>;
+
+export const TEMPLATES = [
+  { name: 'morning', emoji: '☀️', weekdays: WORKING_DAYS },
+  { name: 'bedtime', emoji: '🌙', weekdays: EVERY_DAY },
+  { name: 'homework', emoji: '📚', weekdays: WORKING_DAYS },
+] as const;
+
+export function createStep(title: string = ''): RoutineStep {
+  return { id: randomUUID(), title };
+}
+
+export function getTemplateValues({ name, weekdays }: (typeof TEMPLATES)[number], t: TFunction) {
+  const stepKeys = ['step1', 'step2', 'step3', 'step4'] as const;
+  return {
+    name: t(`routines.templates.${name}.name`),
+    weekdays,
+    steps: stepKeys.map((key) => createStep(t(`routines.templates.${name}.${key}`))),
+  };
+}
+
+export function toFormValues(routine: Routine): RoutineValues {
+  const { name, weekdays, steps, reminder_time } = routine;
+  const points = String(routine.points);
+  return { name, weekdays, steps, reminder_time, points, assignee_id: routine.assignee_id ?? '' };
+}
+
+/** Steps that were left blank are dropped. */
+export function toRoutineFields(values: RoutineValues) {
+  return {
+    ...values,
+    weekdays: EVERY_DAY.filter((weekday) => values.weekdays.includes(weekday)),
+    steps: values.steps.filter(({ title }) => title !== ''),
+    points: parseDecimal(values.points) ?? 0,
+  };
+}

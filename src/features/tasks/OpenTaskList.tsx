@@ -1,0 +1,71 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ApprovalCard } from './ApprovalCard';
+import { TaskRow } from './TaskRow';
+import { canCreateTasks } from './permissions';
+import { filterByAssignee, getTasksAwaitingApproval, groupOpenTasks } from './selectors';
+
+import { Card, EmptyState, getRecordId, GroupedList, SectionHeader } from '@/components';
+import { getPendingRedemptions, RedemptionRow } from '@/features/rewards/public';
+import { isParent } from '@/lib/roles';
+import { useNow } from '@/lib/useNow';
+import { useCurrentMember, useFamily, useRecords } from '@/store/records';
+
+export function OpenTaskList(props: { assigneeId: string | null; onCreate(): void }) {
+  const { assigneeId, onCreate } = props;
+  const { t } = useTranslation();
+  const now = useNow();
+  const timeZone = useFamily().time_zone;
+  const member = useCurrentMember();
+  const allTasks = useRecords('tasks');
+  const tasks = useMemo(() => filterByAssignee(allTasks, assigneeId), [allTasks, assigneeId]);
+  const groups = useMemo(() => groupOpenTasks(tasks, now, timeZone), [tasks, now, timeZone]);
+  const submittedTasks = getTasksAwaitingApproval(tasks);
+  const requests = getPendingRedemptions(useRecords('redemptions')).filter(
+    ({ member_id }) => assigneeId === null || member_id === assigneeId,
+  );
+  const canApprove = isParent(member);
+  const canCreate = canCreateTasks(member);
+  const hasDecisions = canApprove && submittedTasks.length + requests.length > 0;
+
+  const sections = [
+    ...groups.map((group) => ({ ...group, header: { title: t(`tasks.groups.${group.key}`) } })),
+    {
+      key: 'submitted',
+      header: { title: t('tasks.groups.submitted') },
+      items: canApprove ? [] : submittedTasks,
+    },
+  ];
+  const decisions = (
+    <>
+      <SectionHeader title={t('rewards.waitingForYou')} />
+      {submittedTasks.map((task) => (
+        <ApprovalCard key={task.id} task={task} />
+      ))}
+      {requests.map((redemption) => (
+        <Card key={redemption.id}>
+          <RedemptionRow redemption={redemption} />
+        </Card>
+      ))}
+    </>
+  );
+
+  return (
+    <GroupedList
+      header={hasDecisions ? decisions : undefined}
+      sections={sections}
+      getKey={getRecordId}
+      renderItem={(task) => <TaskRow task={task} />}
+      empty={
+        <EmptyState
+          icon={tasks.length > 0 ? 'happy-outline' : 'checkmark-circle-outline'}
+          color="tasks"
+          title={t(tasks.length > 0 ? 'tasks.allDoneTitle' : 'tasks.emptyTitle')}
+          message={t(canCreate ? 'tasks.emptyMessage' : 'tasks.emptyMessageAssignee')}
+          action={canCreate ? { label: t('tasks.addTask'), onPress: onCreate } : undefined}
+        />
+      }
+    />
+  );
+}

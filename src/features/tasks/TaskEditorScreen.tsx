@@ -1,0 +1,162 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useRef, useState } from 'react';
+import { type Control, Controller, useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ScheduleFields } from './ScheduleFields';
+import { buildNewTask, taskSchema, type TaskValues, toFormValues, toTaskFields } from './form';
+import { deleteTask } from './mutations';
+import { isAssignable } from './permissions';
+import type { Task } from './types';
+
+import {
+  Card,
+  EditorScreen,
+  FieldGroup,
+  MemberPicker,
+  MissingRecordScreen,
+  Notice,
+  SwitchRow,
+  TextField,
+  useZodForm,
+} from '@/components';
+import { PointsField } from '@/features/rewards/public';
+import type { Member } from '@/lib/api/types';
+import type { ScreenProps } from '@/lib/navigation';
+import { isParent } from '@/lib/roles';
+import { createRecord, updateRecord } from '@/store/mutations';
+import { useActiveMembers, useCurrentMember, useFamily, useRecord } from '@/store/records';
+
+export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
+  const { taskId, assigneeId } = route.params;
+  const { id: memberId } = useCurrentMember();
+  const storedTask = useRecord('tasks', taskId);
+  const [task] = useState(() =>
+    taskId
+      ? storedTask
+      : buildNewTask({
+          id: randomUUID(),
+          created_by_id: memberId,
+          assignee_id: assigneeId ?? memberId,
+        }),
+  );
+  return task ? <TaskEditor task={task} isNew={!taskId} /> : <MissingRecordScreen />;
+}
+
+function TaskEditor({ task, isNew }: { task: Task; isNew: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const timeZone = useFamily().time_zone;
+  const member = useCurrentMember();
+  const members = useActiveMembers();
+  const assignableMembers = members.filter(isAssignable);
+  const pets = members.filter(({ role }) => role === 'pet');
+  const form = useZodForm(taskSchema, toFormValues(task, timeZone));
+  const { control } = form;
+  const isDeleted = useRef(false);
+  const isOpen = task.status === 'open';
+  const assignee = useRecord('members', useWatch({ control, name: 'assignee_id' }));
+  const canSetPoints = isOpen && isParent(member) && assignee?.role !== 'service_worker';
+
+  function handleSave(values: TaskValues): void {
+    const fields = toTaskFields(values, task, timeZone);
+    const [firstInRotationId] = fields.rotation_ids;
+    if (isNew && firstInRotationId && !fields.rotation_ids.includes(fields.assignee_id ?? '')) {
+      fields.assignee_id = firstInRotationId;
+    }
+    if (isOpen && assignee?.role === 'service_worker' && fields.rotation_ids.length === 0) {
+      fields.points = 0;
+    }
+    if (isNew) createRecord('tasks', { ...task, ...fields }, { label: fields.title });
+    else updateRecord('tasks', task, fields, { label: fields.title });
+  }
+
+  function handleDelete(): void {
+    isDeleted.current = true;
+    deleteTask(task);
+  }
+
+  return (
+    <EditorScreen
+      title={t(isNew ? 'tasks.newTask' : 'tasks.editTask')}
+      form={form}
+      onSave={handleSave}
+      onFinished={() => navigation.dispatch(StackActions.pop(isDeleted.current ? 2 : 1))}
+      deleteAction={isNew ? undefined : { label: t('tasks.deleteTask'), onDelete: handleDelete }}
+    >
+      <Card>
+        <TextField
+          control={control}
+          name="title"
+          label={t('tasks.taskTitle')}
+          isTitle
+          autoFocus={isNew}
+        />
+        {isOpen && (
+          <OptionalMemberField
+            control={control}
+            name="assignee_id"
+            label={t('tasks.assignee')}
+            members={assignableMembers}
+          />
+        )}
+      </Card>
+      {isOpen ? (
+        <>
+          <ScheduleFields form={form} members={assignableMembers} />
+          <Card>
+            {canSetPoints && (
+              <PointsField control={control} name="points" label={t('rewards.pointsLabel')} />
+            )}
+            <Controller
+              control={control}
+              name="requires_photo"
+              render={({ field }) => (
+                <SwitchRow
+                  icon="camera-outline"
+                  label={t('tasks.photoProof')}
+                  detail={t('tasks.photoProofDetail')}
+                  value={field.value}
+                  onChange={field.onChange}
+                />
+              )}
+            />
+          </Card>
+        </>
+      ) : (
+        <Notice message={t('tasks.reopenToEdit')} />
+      )}
+      <Card>
+        {pets.length > 0 && (
+          <OptionalMemberField
+            control={control}
+            name="subject_id"
+            label={t('tasks.pet')}
+            members={pets}
+          />
+        )}
+        <TextField control={control} name="notes" label={t('tasks.notes')} multiline />
+      </Card>
+    </EditorScreen>
+  );
+}
+
+/** Chooses one member. Tapping the chosen one again clears the choice. */
+function OptionalMemberField(props: {
+  control: Control<TaskValues>;
+  name: 'assignee_id' | 'subject_id';
+  label: string;
+  members: readonly Member[];
+}) {
+  const { field } = useController({ control: props.control, name: props.name });
+  return (
+    <FieldGroup label={props.label}>
+      <MemberPicker
+        members={props.members}
+        value={field.value === null ? [] : [field.value]}
+        onChange={(memberIds) => field.onChange(memberIds.at(-1) ?? null)}
+      />
+    </FieldGroup>
+  );
+}
