@@ -14,10 +14,11 @@ def add_dataset_records(dataset: Dataset) -> None:
     members = list(family.members.filter(role__in=HOUSEHOLD_ROLES).order_by("created_at"))
     tasks, transactions = [], []
     for index in range(dataset.scale_count(3000)):
+        assignee = random.choice(members)
         task = Task(
             family=family,
             title=dataset.generate_text(3),
-            assignee=random.choice(members),
+            assignee=assignee,
             created_by=dataset.demo.parent,
             points=random.choice([0, 5, 10, 20]),
             due_at=timezone.now() + timedelta(days=random.uniform(-3, 21)),
@@ -32,7 +33,7 @@ def add_dataset_records(dataset: Dataset) -> None:
             transactions.append(
                 PointTransaction(
                     family=family,
-                    member_id=task.assignee_id,
+                    member=assignee,
                     kind=TransactionKind.TASK,
                     amount=task.points,
                     title=task.title,

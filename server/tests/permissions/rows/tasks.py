@@ -20,7 +20,7 @@ def post_action(title, action, **body):
     return lambda demo, client: client.post(f"{get_route(title)}/{action}", body)
 
 
-def patch_task(title, **fields):
+def patch_task(title, /, **fields):
     return lambda demo, client: client.patch(get_route(title), fields)
 
 
