@@ -164,7 +164,7 @@ test('without background permission, a child reports arriving', async ({ family,
   await tapButton(child, 'I Arrived');
   await child.getByRole('dialog').getByRole('button', { name: 'Home' }).click();
 
-  await expect(getText(parent, 'Lena arrived at Home')).toBeVisible();
+  await expect(getText(parent, /^Lena arrived at Home$/)).toBeVisible();
 });
 
 test('a restart gives no alert, and moving between places does', async ({ family, openPhone }) => {
@@ -179,8 +179,8 @@ test('a restart gives no alert, and moving between places does', async ({ family
   await moveTo(child, 'school');
   await moveTo(child, 'home');
 
-  await expect(getText(parent, 'Lena left School')).toBeVisible();
-  await expect(getText(parent, 'Lena entered Home')).toBeVisible();
+  await expect(getText(parent, /^Lena left School$/)).toBeVisible();
+  await expect(getText(parent, /^Lena entered Home$/)).toBeVisible();
   expect(await listResults(family, 'safety-alerts')).toHaveLength(demoAlertCount + 2);
 });
 
@@ -192,7 +192,10 @@ test('turning safety off stops the geofences and erases the position', async ({
   const child = await openSafety(await openPhone(family, 'child'));
   await enableAutomaticAlerts(child);
 
-  await callAs(family, 'parent', 'PATCH', `members/${family.members.child.id}`, {
+  await callAs(family, 'parent', 'POST', `members/${family.members.child.id}/set-permissions`, {
+    school_visible: true,
+    chat_enabled: true,
+    health_visible: false,
     safety_enabled: false,
   });
 

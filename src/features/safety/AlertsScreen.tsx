@@ -73,8 +73,9 @@ export function AlertsScreen() {
   const sections = useMemo(() => [{ key: 'alerts', items: alerts }], [alerts]);
   if (!canUseSafety(useCurrentMember())) return <NotAllowedScreen />;
   return (
-    <Screen title={t('safety.recentAlerts')} header={<EmergencyNote />} isScrollable={false}>
+    <Screen title={t('safety.recentAlerts')} isScrollable={false}>
       <GroupedList
+        header={<EmergencyNote />}
         sections={sections}
         getKey={getRecordId}
         renderItem={(alert) => <AlertRow alert={alert} />}

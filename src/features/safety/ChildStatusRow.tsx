@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
+  describeAlert,
   describeFix,
   describePosition,
   formatAge,
@@ -11,18 +12,19 @@ import {
 import { requestLocation } from './requests';
 import {
   findLocation,
+  findNewerMovement,
   getLastPosition,
   getRemainingMs,
   getRequestEndTime,
   isOutcomeCurrent,
 } from './selectors';
-import type { ChildLocation, LocationRequest } from './types';
+import { ALERT_ICONS, type ChildLocation, type LocationRequest, type SafetyAlert } from './types';
 import { useLatestRequest } from './useLatestRequest';
 
 import { Avatar, Button, Icon, type IconName, Row, Text } from '@/components';
 import type { Member } from '@/lib/api/types';
 import { useOnlineAction } from '@/store/onlineAction';
-import { useRecords, useReplica } from '@/store/records';
+import { useRecords, useReplica, useReplicaState } from '@/store/records';
 import { type ColorName, spacing } from '@/theme';
 
 const STATUS_APPEARANCES = {
@@ -65,6 +67,7 @@ function SharingChildRow({
   const { request, now } = useLatestRequest(child.id);
   const { run, isRunning } = useOnlineAction(() => requestLocation(replica, child.id));
   const position = getLastPosition(location, now);
+  const movement = findNewerMovement(useRecords('safety-alerts'), child.id, position);
   const isPending = request?.status === 'pending';
   const name = child.display_name;
 
@@ -77,6 +80,7 @@ function SharingChildRow({
         onPress={position ? onShowOnMap : undefined}
       />
       <View style={styles.footer}>
+        {movement && <MovementLine alert={movement} now={now} />}
         {request && (isPending || isOutcomeCurrent(request, position, now)) && (
           <RequestStatusLine request={request} now={now} />
         )}
@@ -101,6 +105,12 @@ function SharingChildRow({
       </View>
     </View>
   );
+}
+
+function MovementLine({ alert, now }: { alert: SafetyAlert; now: Date }) {
+  const description = useReplicaState(({ tables }) => describeAlert(alert, tables));
+  const text = joinDetails(description, formatAge(alert.occurred_at, now));
+  return <StatusLine icon={ALERT_ICONS[alert.kind]} color="safety" text={text} />;
 }
 
 function RequestStatusLine({ request, now }: { request: LocationRequest; now: Date }) {

@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@/components';
+import { PLACE_ICONS, type SafePlace } from './types';
+
+import { Avatar, Card, Icon } from '@/components';
+import type { Member } from '@/lib/api/types';
 import type { MapViewProps } from '@/platform/interfaces/maps';
 import { getServices } from '@/platform/services';
-import { createStyles, radius } from '@/theme';
+import { createStyles, radius, spacing } from '@/theme';
 
 export function isMapAvailable(): boolean {
   return getServices().maps.MapView !== null;
@@ -22,12 +24,25 @@ export function MapCard(props: MapViewProps) {
   );
 }
 
-/** Sets a marker's content off from the map. */
-export function MarkerFrame({ children }: { children: ReactNode }) {
-  return <View style={useStyles().marker}>{children}</View>;
+export function MemberMarker({ member }: { member: Member }) {
+  return (
+    <View style={useStyles().marker}>
+      <Avatar member={member} size={40} />
+    </View>
+  );
+}
+
+export function PlaceMarker({ kind }: { kind: SafePlace['kind'] }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.marker, styles.placeMarker]}>
+      <Icon name={PLACE_ICONS[kind]} color="safety" size={16} />
+    </View>
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   map: { height: 230 },
   marker: { padding: 2, borderRadius: radius.round, backgroundColor: colors.surface },
+  placeMarker: { padding: spacing.xs + 2 },
 }));

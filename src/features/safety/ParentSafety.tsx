@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { RecentAlerts } from './AlertsScreen';
 import { ChildStatusRow } from './ChildStatusRow';
-import { isMapAvailable, MapCard, MarkerFrame } from './MapCard';
+import { isMapAvailable, MapCard, MemberMarker, PlaceMarker } from './MapCard';
 import { PickupRequestsCard } from './PickupRequestsCard';
 import { PlaceRow } from './PlaceRow';
 import { getMapBounds } from './geometry';
 import { findLocation, getLastPosition, sortPlaces } from './selectors';
 
-import { Avatar, Card, EmptyState, SectionHeader } from '@/components';
+import { Card, EmptyState, SectionHeader } from '@/components';
 import type { Member } from '@/lib/api/types';
 import { ensureCapacity } from '@/lib/tiers';
 import { useNow } from '@/lib/useNow';
@@ -58,19 +58,23 @@ function FamilyMap(props: { members: readonly Member[]; focusedChildId: string |
   const places = useRecords('safe-places');
   const locations = useRecords('child-locations');
 
-  const markers = props.members.flatMap((child) => {
+  const childMarkers = props.members.flatMap((child) => {
     const position = getLastPosition(findLocation(locations, child.id), now);
     if (!position) return [];
-    const content = (
-      <MarkerFrame>
-        <Avatar member={child} size={40} />
-      </MarkerFrame>
-    );
+    const content = <MemberMarker member={child} />;
     return { id: child.id, ...position, radius_m: position.accuracy_m ?? 0, content };
   });
-  const focusedMarker = markers.find(({ id }) => id === props.focusedChildId);
-  const bounds = getMapBounds(focusedMarker ? [focusedMarker] : [...places, ...markers]);
+  const focusedMarker = childMarkers.find(({ id }) => id === props.focusedChildId);
+  const bounds = getMapBounds(focusedMarker ? [focusedMarker] : [...places, ...childMarkers]);
   if (!bounds) return null;
+
+  const placeMarkers = places.map((place) => ({
+    ...place,
+    content: <PlaceMarker kind={place.kind} />,
+  }));
+  const markers = focusedMarker
+    ? [...placeMarkers, focusedMarker]
+    : [...placeMarkers, ...childMarkers];
   return <MapCard label={t('safety.map')} bounds={bounds} circles={places} markers={markers} />;
 }
 

@@ -4,15 +4,15 @@ import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isMapAvailable, MapCard, MarkerFrame } from './MapCard';
+import { isMapAvailable, MapCard, PlaceMarker } from './MapCard';
 import { formatDistance } from './descriptions';
 import { locatePhone } from './device';
 import { getMapBounds } from './geometry';
 import { parseCoordinates, type PlaceValues } from './placeForm';
-import { MAX_RADIUS_M, MIN_RADIUS_M, MIN_RELIABLE_RADIUS_M, PLACE_ICONS } from './types';
+import { MAX_RADIUS_M, MIN_RADIUS_M, MIN_RELIABLE_RADIUS_M } from './types';
 import { offerSettingsAfterDenial } from './useSender';
 
-import { Button, Card, FieldGroup, FieldMessage, Icon, Notice, TextField } from '@/components';
+import { Button, Card, FieldGroup, FieldMessage, Notice, TextField } from '@/components';
 import type { Coordinates } from '@/platform/interfaces/location';
 import { useOnlineAction } from '@/store/onlineAction';
 import { useRecords } from '@/store/records';
@@ -51,13 +51,6 @@ export function PlacePicker({ form }: { form: UseFormReturn<PlaceValues> }) {
     else dropPin(result);
   });
 
-  const pinContent = (
-    <MarkerFrame>
-      <View style={styles.pin}>
-        <Icon name={PLACE_ICONS[kind]} color="safety" size={20} />
-      </View>
-    </MarkerFrame>
-  );
   const pinHint = t(isMapAvailable() ? 'safety.pinHint' : 'safety.noMapHint');
 
   return (
@@ -66,7 +59,7 @@ export function PlacePicker({ form }: { form: UseFormReturn<PlaceValues> }) {
         label={t('safety.pinMap')}
         bounds={getMapBounds(pin ? [{ ...pin, radius_m: settledRadiusM }] : places)}
         circles={pin ? [{ id: 'pin', ...pin, radius_m }] : []}
-        markers={pin ? [{ id: 'pin', ...pin, content: pinContent }] : []}
+        markers={pin ? [{ id: 'pin', ...pin, content: <PlaceMarker kind={kind} /> }] : []}
         onPress={dropPin}
       />
       <View style={styles.hint}>
@@ -124,7 +117,6 @@ export function PlacePicker({ form }: { form: UseFormReturn<PlaceValues> }) {
 }
 
 const styles = StyleSheet.create({
-  pin: { padding: spacing.sm - 2 },
   hint: { paddingHorizontal: spacing.xs },
   slider: { minHeight: size.touchTarget },
 });

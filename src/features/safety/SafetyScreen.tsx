@@ -17,7 +17,8 @@ export function SafetyScreen() {
   const member = useCurrentMember();
   if (!canUseSafety(member)) return <NotAllowedScreen />;
   return (
-    <Screen title={t('safety.title')} header={<EmergencyNote />}>
+    <Screen title={t('safety.title')}>
+      <EmergencyNote />
       {isParent(member) ? <ParentSafety /> : <ChildSafety />}
     </Screen>
   );

@@ -26,7 +26,8 @@ export function NotSentNotice({ failure }: { failure: SendFailure | null }) {
 export function NotAllowedScreen() {
   const { t } = useTranslation();
   return (
-    <Screen title={t('safety.title')} header={<EmergencyNote />}>
+    <Screen title={t('safety.title')}>
+      <EmergencyNote />
       <EmptyState icon="lock-closed-outline" color="safety" title={t('safety.notAllowed')} />
     </Screen>
   );

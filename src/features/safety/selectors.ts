@@ -88,6 +88,20 @@ export function isOutcomeCurrent(
   return ageMs < millisecondsInDay && (!position || getAgeMs(position.located_at, now) > ageMs);
 }
 
+/** The child's latest arrival or departure, when it is newer than their shared position. */
+export function findNewerMovement(
+  alerts: readonly SafetyAlert[],
+  childId: string,
+  position: DatedPosition | null,
+): SafetyAlert | undefined {
+  const locatedAtMs = position ? Date.parse(position.located_at) : 0;
+  const movements = alerts.filter(
+    ({ child_id, kind, occurred_at }) =>
+      child_id === childId && kind !== 'pickup' && Date.parse(occurred_at) > locatedAtMs,
+  );
+  return sortAlerts(movements)[0];
+}
+
 /** Each child's latest pickup request, while it is recent enough to act on. Newest first. */
 export function getCurrentPickups(alerts: readonly SafetyAlert[], now: Date): SafetyAlert[] {
   const latestByChild = new Map<string, SafetyAlert>();

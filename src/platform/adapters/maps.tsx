@@ -59,8 +59,13 @@ function GoogleMapView({ label, bounds, circles, markers, onPress }: MapViewProp
           fillColor={colors.safety + CIRCLE_FILL_ALPHA}
         />
       ))}
-      {markers.map(({ id, lat, lng, content }) => (
-        <Marker key={id} coordinate={{ latitude: lat, longitude: lng }} anchor={MARKER_ANCHOR}>
+      {markers.map(({ id, lat, lng, content }, index) => (
+        <Marker
+          key={id}
+          coordinate={{ latitude: lat, longitude: lng }}
+          anchor={MARKER_ANCHOR}
+          zIndex={index}
+        >
           {content}
         </Marker>
       ))}

@@ -25,6 +25,7 @@ export interface MapViewProps {
   /** The area to show. The map moves when its values change. Null shows a default area. */
   bounds: MapBounds | null;
   circles: readonly MapCircle[];
+  /** A later marker covers an earlier one. */
   markers: readonly MapMarker[];
   onPress?(coordinates: Coordinates): void;
 }
