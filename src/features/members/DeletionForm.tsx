@@ -84,6 +84,7 @@ export function DeletionForm(props: DeletionFormProps) {
           control={form.control}
           name="confirmation"
           label={t('members.deletion.confirmation')}
+          placeholder={CONFIRMATION_WORD}
           hint={t('members.deletion.irreversible')}
           autoCapitalize="characters"
           autoComplete="off"

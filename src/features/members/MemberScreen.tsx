@@ -47,7 +47,7 @@ export function MemberScreen({ route }: ScreenProps<'Member'>) {
       actions={
         canEditProfile(member, viewer) && (
           <IconButton
-            icon="pencil-outline"
+            icon="create-outline"
             label={t('members.editProfile')}
             onPress={() => navigation.navigate('MemberEditor', { memberId: member.id })}
           />
