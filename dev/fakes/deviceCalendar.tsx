@@ -1,5 +1,22 @@
-import type { DeviceCalendar } from '@/platform/interfaces/deviceCalendar';
+import type {
+  AddEventsResult,
+  DeviceCalendar,
+  DeviceEvent,
+} from '@/platform/interfaces/deviceCalendar';
 
-export const fakeDeviceCalendar: DeviceCalendar = {};
+const addedEvents: DeviceEvent[] = [];
+let nextResult: AddEventsResult = 'added';
 
-export const deviceCalendarControls = {};
+export const fakeDeviceCalendar: DeviceCalendar = {
+  async addEvents(events) {
+    if (nextResult === 'added') addedEvents.push(...events);
+    return nextResult;
+  },
+};
+
+export const deviceCalendarControls = {
+  getEvents: (): DeviceEvent[] => [...addedEvents],
+  setResult(result: AddEventsResult): void {
+    nextResult = result;
+  },
+};

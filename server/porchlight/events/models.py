@@ -34,6 +34,13 @@ class EventCategory(models.TextChoices):
     HEALTH = "health"
 
 
+class Scope(models.TextChoices):
+    """The part of a series that a write applies to: one occurrence, or it and all later ones."""
+
+    THIS = "this"
+    FOLLOWING = "following"
+
+
 class Event(FamilyRecord):
     """A single event, or a series that the app expands (src/features/calendar/recurrence.ts).
 

@@ -2,7 +2,6 @@ from datetime import UTC, datetime, time, timedelta
 from typing import Any
 
 from django.core.validators import MaxValueValidator, MinValueValidator
-from django.db.models import TextChoices
 from django.utils.translation import gettext as _
 from django.utils.translation import gettext_lazy
 from rest_framework import serializers
@@ -17,6 +16,7 @@ from porchlight.events.models import (
     MIN_DATE,
     Event,
     Recurrence,
+    Scope,
 )
 from porchlight.sync.serializers import MemberIdsField, RecordSerializer
 
@@ -31,11 +31,6 @@ INSTANT_VALIDATORS = [
 ]
 DATE_FIELDS = ("start_date", "end_date")
 INSTANT_FIELDS = ("start_at", "end_at")
-
-
-class Scope(TextChoices):
-    THIS = "this"
-    FOLLOWING = "following"
 
 
 def validate_span(event: Event) -> None:

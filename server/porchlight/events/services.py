@@ -2,16 +2,18 @@ from copy import copy
 from datetime import date, timedelta
 from typing import Any
 
+from django.db.models import QuerySet
 from django.utils.translation import gettext as _
 
 from porchlight.core.errors import ConflictError, NotFoundError
-from porchlight.events.models import MAX_EXCLUDED_DATE_COUNT, Event, EventCategory, Recurrence
-from porchlight.events.serializers import Scope
+from porchlight.events.models import MAX_EXCLUDED_DATE_COUNT, Event, EventCategory, Recurrence, Scope
+from porchlight.events.notifications import notify_of_cancellation, notify_of_creation, notify_of_update
 from porchlight.families.models import PARENT_ROLES, Member, Role
 from porchlight.families.roles import require_parent, require_role
 from porchlight.sync.writes import FamilyWrite
 
 AUTHOR_ROLES = (*PARENT_ROLES, Role.ADULT)
+INHERITED_FIELDS = ("title", "location", "notes", "category", "assignee_ids", "reminder_minutes")
 
 
 def require_event_editor(event: Event, actor: Member) -> None:
@@ -22,6 +24,7 @@ def require_event_editor(event: Event, actor: Member) -> None:
 def create_event(*, write: FamilyWrite, actor: Member, **fields: Any) -> Event:
     require_role(actor, *AUTHOR_ROLES)
     event = write.create_record(Event, created_by=actor, **fields)
+    notify_of_creation(event, write=write, actor=actor)
     return event
 
 
@@ -29,13 +32,14 @@ def update_event(event: Event, *, write: FamilyWrite, actor: Member, **fields: A
     require_event_editor(event, actor)
     previous = copy(event)
     write.update_record(event, **fields)
-    if event.category == EventCategory.HEALTH and previous.category != EventCategory.HEALTH:
-        # The exceptions carry the same title and notes, so they must be hidden with the series.
-        write.update_records(event.exceptions.all(), category=EventCategory.HEALTH)
+    if previous.recurrence != Recurrence.NONE:
+        update_exceptions(event.exceptions.all(), previous, event, write=write)
+    notify_of_update(event, previous, write=write, actor=actor)
 
 
 def delete_event(event: Event, *, write: FamilyWrite, actor: Member) -> None:
     require_event_editor(event, actor)
+    notify_of_cancellation(event, write=write, actor=actor)
     write.delete_record(event)
 
 
@@ -53,10 +57,12 @@ def edit_occurrences(
     require_date_in_series(series, occurrence_date)
     # The author keeps their rights when a parent edits a part of their series.
     fields["created_by_id"] = series.created_by_id
+    previous = copy(series)
     if scope == Scope.THIS:
         replacement = create_exception(series, occurrence_date, write=write, **fields)
     else:
         replacement = split_series(series, occurrence_date, write=write, **fields)
+    notify_of_update(replacement, previous, write=write, actor=actor, occurrence_date=occurrence_date, scope=scope)
 
 
 def delete_occurrences(
@@ -65,6 +71,7 @@ def delete_occurrences(
     """Delete one occurrence, or it and all later ones, with the exceptions that replaced them."""
     require_event_editor(series, actor)
     require_date_in_series(series, occurrence_date)
+    notify_of_cancellation(series, write=write, actor=actor, occurrence_date=occurrence_date, scope=scope)
     if scope == Scope.THIS:
         write.delete_records(series.exceptions.filter(original_date=occurrence_date))
         exclude_date(series, occurrence_date, write=write)
@@ -99,15 +106,27 @@ def split_series(
     series: Event, occurrence_date: date, *, write: FamilyWrite, **fields: Any
 ) -> Event:
     # The editing phone may not have seen every exclusion yet.
-    later_exclusions = [day for day in series.excluded_dates if day > occurrence_date]
+    later_exclusions = [day for day in series.excluded_dates if day >= occurrence_date]
     fields["excluded_dates"] = sorted({*fields.get("excluded_dates", []), *later_exclusions})
     successor = write.create_record(Event, **fields)
     later_exceptions = series.exceptions.filter(original_date__gte=occurrence_date)
-    if successor.category == EventCategory.HEALTH and series.category != EventCategory.HEALTH:
-        write.update_records(later_exceptions, category=EventCategory.HEALTH)
+    update_exceptions(later_exceptions, series, successor, write=write)
     write.update_records(later_exceptions, series=successor)
     end_series_before(series, occurrence_date, write=write)
     return successor
+
+
+def update_exceptions(
+    exceptions: QuerySet[Event], previous: Event, series: Event, *, write: FamilyWrite
+) -> None:
+    """Pass each detail that differs between previous and series on, unless it is overridden."""
+    for name in INHERITED_FIELDS:
+        old_value, new_value = getattr(previous, name), getattr(series, name)
+        if name == "category" and old_value != new_value == EventCategory.HEALTH:
+            # The exceptions share the series' title and notes, so they are all hidden with it.
+            write.update_records(exceptions, category=new_value)
+        elif old_value != new_value:
+            write.update_records(exceptions.filter(**{name: old_value}), **{name: new_value})
 
 
 def exclude_date(series: Event, occurrence_date: date, *, write: FamilyWrite) -> None:

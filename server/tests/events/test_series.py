@@ -155,3 +155,14 @@ def test_making_a_series_a_health_event_hides_its_exceptions(demo, parent_client
     parent_client.patch(f"events/{series_id}", {"category": "health"})
 
     assert observer_client.pull_records("events") == {}
+
+
+def test_exception_follows_the_series_except_where_it_differs(demo, parent_client):
+    assignee_ids = [demo.service_worker.id]
+    series_id = create_event(parent_client, recurrence="weekly", assignee_ids=assignee_ids)
+    edit_occurrences(parent_client, series_id, "this", "2027-03-10", assignee_ids=assignee_ids)
+
+    parent_client.patch(f"events/{series_id}", {"title": "Rowing", "assignee_ids": []})
+
+    assert get_titles() == ["Diving", "Rowing"]
+    assert FamilyClient(demo.service_worker).pull_records("events") == {}

@@ -1,4 +1,141 @@
 import type { calendar as english } from '../en/calendar';
 import type { Translation } from '../translation';
 
-export const calendar: Translation<typeof english> = {};
+export const calendar: Translation<typeof english> = {
+  "title": "Kalender",
+  "views": {
+    "month": "Monat",
+    "week": "Woche",
+    "agenda": "Liste"
+  },
+  "previousMonth": "Voriger Monat",
+  "nextMonth": "Nächster Monat",
+  "previousWeek": "Vorige Woche",
+  "nextWeek": "Nächste Woche",
+  "goToToday": "Zu heute",
+  "goToDate": "Zu einem Datum",
+  "eventCount_one": "{{count}} Termin",
+  "eventCount_other": "{{count}} Termine",
+  "nothingPlanned": "Nichts geplant",
+  "tapToAdd": "Tippe, um einen Termin einzutragen",
+  "emptyMessage": "Trag Schulwege, Training und Geburtstage ein, dann wissen alle, was ansteht.",
+  "emptyMessageReadOnly": "Hier erscheinen Termine, die mit dir geteilt werden.",
+  "addEvent": "Termin eintragen",
+  "addOnDate": "{{date}}: Termin eintragen",
+  "showAfter": "Termine nach dem {{date}} anzeigen",
+  "loadingOlder": "Ältere Termine werden geladen …",
+  "olderNeedConnection": "Termine, die über ein Jahr zurückliegen, erscheinen, sobald du online bist.",
+  "event": "Termin",
+  "newEvent": "Neuer Termin",
+  "editEvent": "Termin bearbeiten",
+  "deleteEvent": "Termin löschen",
+  "addedBy": "Eingetragen von {{name}}",
+  "exception": "Nur für dieses Datum geändert",
+  "healthAppointment": "Gesundheitstermin",
+  "eventTitle": "Titel",
+  "location": "Ort",
+  "notes": "Notizen",
+  "allDay": "Ganztägig",
+  "allDayShort": "Ganzer Tag",
+  "starts": "Beginn",
+  "ends": "Ende",
+  "startDate": "Startdatum",
+  "startTime": "Startzeit",
+  "endDate": "Enddatum",
+  "endTime": "Endzeit",
+  "timeZone": "Zeitzone",
+  "timeInZone": "{{time}} in {{zone}}",
+  "fromTime": "Ab {{time}}",
+  "untilTime": "Bis {{time}}",
+  "fromDate": "Ab {{date}}",
+  "untilDate": "bis {{date}}",
+  "dateInYear": "{{text}} {{year}}",
+  "dayOfTotal": "Tag {{number}} von {{total}}",
+  "assignees": "Wer ist dabei?",
+  "wholeFamily": "Ganze Familie",
+  "wholeFamilyHint": "Ohne Auswahl gilt der Termin für die ganze Familie.",
+  "busy": "{{name}} hat schon „{{title}}“ ({{date}}, {{time}}).",
+  "category": "Kategorie",
+  "categories": {
+    "general": "Allgemein",
+    "school": "Schule",
+    "health": "Gesundheit"
+  },
+  "healthAudience": "Nur für dich, Eltern, Ausgewählte und Erwachsene mit Zugriff auf Gesundheit",
+  "repeat": "Wiederholen",
+  "frequency": {
+    "none": "Nie",
+    "daily": "Täglich",
+    "weekly": "Wöchentlich",
+    "monthly": "Monatlich",
+    "yearly": "Jährlich"
+  },
+  "interval": {
+    "daily_one": "Jeden Tag",
+    "daily_other": "Alle {{count}} Tage",
+    "weekly_one": "Jede Woche",
+    "weekly_other": "Alle {{count}} Wochen",
+    "monthly_one": "Jeden Monat",
+    "monthly_other": "Alle {{count}} Monate",
+    "yearly_one": "Jedes Jahr",
+    "yearly_other": "Alle {{count}} Jahre"
+  },
+  "everyWeekday": "Montag bis Freitag",
+  "onWeekdays": "{{frequency}} am {{weekdays}}",
+  "onDay": "{{frequency}} am {{day}}.",
+  "onNthWeekday": "{{frequency}} am {{position}} {{weekday}}",
+  "ordinal": {
+    "first": "ersten",
+    "second": "zweiten",
+    "third": "dritten",
+    "fourth": "vierten",
+    "last": "letzten"
+  },
+  "weekdays": "An diesen Tagen",
+  "shorterInterval": "Öfter wiederholen",
+  "longerInterval": "Seltener wiederholen",
+  "hasEnd": "An einem Datum beenden",
+  "lastDay": "Letzter Tag",
+  "scope": {
+    "edit": "Welche Termine ändern?",
+    "delete": "Welche Termine löschen?",
+    "this": "Nur diesen",
+    "following": "Diesen und alle folgenden",
+    "all": "Alle Termine"
+  },
+  "reminder": "Erinnerung",
+  "reminders": {
+    "none": "Keine",
+    "atStart": "Zum Beginn",
+    "sameDay": "Am selben Tag",
+    "atTime": "Um {{time}}",
+    "minutes_one": "{{count}} Minute vorher",
+    "minutes_other": "{{count}} Minuten vorher",
+    "hours_one": "{{count}} Stunde vorher",
+    "hours_other": "{{count}} Stunden vorher",
+    "days_one": "{{count}} Tag vorher",
+    "days_other": "{{count}} Tage vorher"
+  },
+  "copy": {
+    "label": "In den Handykalender kopieren",
+    "done": "In deinen Handykalender kopiert",
+    "oneYear": "Die nächsten 12 Monate sind in deinen Handykalender kopiert",
+    "noCalendar": "Auf diesem Handy gibt es keinen Kalender. Richte einen in der Kalender-App ein.",
+    "failed": "Das Kopieren in den Handykalender hat nicht geklappt. Versuch es noch einmal.",
+    "deniedTitle": "Kalenderzugriff ist aus",
+    "deniedMessage": "Der Termin ist in Porchlight gespeichert. Erlaube zum Kopieren den Kalenderzugriff in den Einstellungen."
+  },
+  "errors": {
+    "endBeforeStart": "Das Ende darf nicht vor dem Beginn liegen.",
+    "repeatEndBeforeStart": "Die letzte Wiederholung darf nicht vor dem Beginn liegen.",
+    "tooLong": "Ein Termin kann höchstens ein Jahr dauern.",
+    "dateRange": "Wähle ein Datum von 1900 bis 2199."
+  },
+  "notifications": {
+    "assigned": "{{name}} hat dich für „{{title}}“ eingetragen",
+    "added": "{{name}} hat „{{title}}“ eingetragen",
+    "changed": "{{name}} hat „{{title}}“ geändert",
+    "cancelled": "{{name}} hat „{{title}}“ abgesagt",
+    "unassigned": "{{name}} hat dich bei „{{title}}“ ausgetragen"
+  }
+};

@@ -1,4 +1,141 @@
 import type { calendar as english } from '../en/calendar';
 import type { Translation } from '../translation';
 
-export const calendar: Translation<typeof english> = {};
+export const calendar: Translation<typeof english> = {
+  "title": "Calendario",
+  "views": {
+    "month": "Mes",
+    "week": "Semana",
+    "agenda": "Agenda"
+  },
+  "previousMonth": "Mes anterior",
+  "nextMonth": "Mes siguiente",
+  "previousWeek": "Semana anterior",
+  "nextWeek": "Semana siguiente",
+  "goToToday": "Ir a hoy",
+  "goToDate": "Ir a una fecha",
+  "eventCount_one": "{{count}} evento",
+  "eventCount_other": "{{count}} eventos",
+  "nothingPlanned": "Nada planeado",
+  "tapToAdd": "Toca para añadir un evento",
+  "emptyMessage": "Añade el cole, los entrenamientos y los cumpleaños, y toda la familia sabrá qué viene.",
+  "emptyMessageReadOnly": "Aquí aparecen los eventos que se comparten contigo.",
+  "addEvent": "Añadir un evento",
+  "addOnDate": "{{date}}: añadir un evento",
+  "showAfter": "Ver eventos después del {{date}}",
+  "loadingOlder": "Cargando eventos antiguos…",
+  "olderNeedConnection": "Los eventos de hace más de un año aparecen cuando tienes conexión.",
+  "event": "Evento",
+  "newEvent": "Nuevo evento",
+  "editEvent": "Editar evento",
+  "deleteEvent": "Eliminar evento",
+  "addedBy": "Añadido por {{name}}",
+  "exception": "Cambiado solo para esta fecha",
+  "healthAppointment": "Cita de salud",
+  "eventTitle": "Título",
+  "location": "Lugar",
+  "notes": "Notas",
+  "allDay": "Todo el día",
+  "allDayShort": "Todo el día",
+  "starts": "Empieza",
+  "ends": "Termina",
+  "startDate": "Fecha de inicio",
+  "startTime": "Hora de inicio",
+  "endDate": "Fecha de fin",
+  "endTime": "Hora de fin",
+  "timeZone": "Zona horaria",
+  "timeInZone": "{{time}} en {{zone}}",
+  "fromTime": "Desde {{time}}",
+  "untilTime": "Hasta {{time}}",
+  "fromDate": "Desde: {{date}}",
+  "untilDate": "hasta: {{date}}",
+  "dateInYear": "{{text}} de {{year}}",
+  "dayOfTotal": "Día {{number}} de {{total}}",
+  "assignees": "Quién va",
+  "wholeFamily": "Toda la familia",
+  "wholeFamilyHint": "Si no eliges a nadie, es para toda la familia.",
+  "busy": "{{name}} ya tiene «{{title}}» ({{date}}, {{time}}).",
+  "category": "Categoría",
+  "categories": {
+    "general": "General",
+    "school": "Colegio",
+    "health": "Salud"
+  },
+  "healthAudience": "Solo lo veis tú, los padres, quienes elijas y los adultos con acceso a Salud",
+  "repeat": "Repetir",
+  "frequency": {
+    "none": "Nunca",
+    "daily": "Cada día",
+    "weekly": "Cada semana",
+    "monthly": "Cada mes",
+    "yearly": "Cada año"
+  },
+  "interval": {
+    "daily_one": "Cada día",
+    "daily_other": "Cada {{count}} días",
+    "weekly_one": "Cada semana",
+    "weekly_other": "Cada {{count}} semanas",
+    "monthly_one": "Cada mes",
+    "monthly_other": "Cada {{count}} meses",
+    "yearly_one": "Cada año",
+    "yearly_other": "Cada {{count}} años"
+  },
+  "everyWeekday": "De lunes a viernes",
+  "onWeekdays": "{{frequency}}: {{weekdays}}",
+  "onDay": "{{frequency}}, el día {{day}}",
+  "onNthWeekday": "{{frequency}}, el {{position}} {{weekday}}",
+  "ordinal": {
+    "first": "primer",
+    "second": "segundo",
+    "third": "tercer",
+    "fourth": "cuarto",
+    "last": "último"
+  },
+  "weekdays": "Estos días",
+  "shorterInterval": "Repetir más a menudo",
+  "longerInterval": "Repetir menos a menudo",
+  "hasEnd": "Terminar en una fecha",
+  "lastDay": "Último día",
+  "scope": {
+    "edit": "¿Qué eventos quieres cambiar?",
+    "delete": "¿Qué eventos quieres eliminar?",
+    "this": "Solo este",
+    "following": "Este y los siguientes",
+    "all": "Todos los eventos"
+  },
+  "reminder": "Recordatorio",
+  "reminders": {
+    "none": "Ninguno",
+    "atStart": "Al empezar",
+    "sameDay": "El mismo día",
+    "atTime": "A las {{time}}",
+    "minutes_one": "{{count}} minuto antes",
+    "minutes_other": "{{count}} minutos antes",
+    "hours_one": "{{count}} hora antes",
+    "hours_other": "{{count}} horas antes",
+    "days_one": "{{count}} día antes",
+    "days_other": "{{count}} días antes"
+  },
+  "copy": {
+    "label": "Copiar al calendario del teléfono",
+    "done": "Copiado al calendario del teléfono",
+    "oneYear": "Se han copiado los próximos 12 meses al calendario del teléfono",
+    "noCalendar": "Este teléfono no tiene ningún calendario. Configura uno en su app de calendario.",
+    "failed": "No se pudo copiar al calendario del teléfono. Inténtalo de nuevo.",
+    "deniedTitle": "El acceso al calendario está desactivado",
+    "deniedMessage": "El evento está guardado en Porchlight. Para copiarlo, permite el acceso al calendario en Ajustes."
+  },
+  "errors": {
+    "endBeforeStart": "El fin no puede ser anterior al inicio.",
+    "repeatEndBeforeStart": "La última repetición no puede ser anterior al inicio.",
+    "tooLong": "Un evento puede durar hasta un año.",
+    "dateRange": "Elige una fecha entre 1900 y 2199."
+  },
+  "notifications": {
+    "assigned": "{{name}} te ha añadido a «{{title}}»",
+    "added": "{{name}} ha añadido «{{title}}»",
+    "changed": "{{name}} ha cambiado «{{title}}»",
+    "cancelled": "{{name}} ha cancelado «{{title}}»",
+    "unassigned": "{{name}} te ha quitado de «{{title}}»"
+  }
+};

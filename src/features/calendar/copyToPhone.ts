@@ -1,0 +1,33 @@
+import { Linking } from 'react-native';
+
+import { buildDeviceEvents } from './deviceEvents';
+import type { CalendarEvent } from './types';
+
+import { i18n } from '@/i18n';
+import { getServices } from '@/platform/services';
+import { askConfirmation } from '@/store/confirmation';
+import { showToast } from '@/store/toast';
+
+/** Copies event from its occurrence on date, and tells the user how it went. It never rejects. */
+export async function copyToPhone(event: CalendarEvent, date: string): Promise<void> {
+  const { deviceCalendar, crashReporter } = getServices();
+  const { events, isLimited } = buildDeviceEvents(event, date);
+  try {
+    const result = await deviceCalendar.addEvents(events);
+    if (result === 'added') showToast(i18n.t(`calendar.copy.${isLimited ? 'oneYear' : 'done'}`));
+    else if (result === 'noCalendar') showToast(i18n.t('calendar.copy.noCalendar'));
+    else await offerSettings();
+  } catch (error) {
+    crashReporter.reportError(error);
+    showToast(i18n.t('calendar.copy.failed'));
+  }
+}
+
+async function offerSettings(): Promise<void> {
+  const opensSettings = await askConfirmation({
+    title: i18n.t('calendar.copy.deniedTitle'),
+    message: i18n.t('calendar.copy.deniedMessage'),
+    confirmLabel: i18n.t('common.openSettings'),
+  });
+  if (opensSettings) await Linking.openSettings();
+}
