@@ -6,8 +6,18 @@ from django.db.models import QuerySet
 from django.utils.translation import gettext as _
 
 from porchlight.core.errors import ConflictError, NotFoundError
-from porchlight.events.models import MAX_EXCLUDED_DATE_COUNT, Event, EventCategory, Recurrence, Scope
-from porchlight.events.notifications import notify_of_cancellation, notify_of_creation, notify_of_update
+from porchlight.events.models import (
+    MAX_EXCLUDED_DATE_COUNT,
+    Event,
+    EventCategory,
+    Recurrence,
+    Scope,
+)
+from porchlight.events.notifications import (
+    notify_of_cancellation,
+    notify_of_creation,
+    notify_of_update,
+)
 from porchlight.families.models import PARENT_ROLES, Member, Role
 from porchlight.families.roles import require_parent, require_role
 from porchlight.sync.writes import FamilyWrite
@@ -62,7 +72,14 @@ def edit_occurrences(
         replacement = create_exception(series, occurrence_date, write=write, **fields)
     else:
         replacement = split_series(series, occurrence_date, write=write, **fields)
-    notify_of_update(replacement, previous, write=write, actor=actor, occurrence_date=occurrence_date, scope=scope)
+    notify_of_update(
+        replacement,
+        previous,
+        write=write,
+        actor=actor,
+        occurrence_date=occurrence_date,
+        scope=scope,
+    )
 
 
 def delete_occurrences(
@@ -71,7 +88,9 @@ def delete_occurrences(
     """Delete one occurrence, or it and all later ones, with the exceptions that replaced them."""
     require_event_editor(series, actor)
     require_date_in_series(series, occurrence_date)
-    notify_of_cancellation(series, write=write, actor=actor, occurrence_date=occurrence_date, scope=scope)
+    notify_of_cancellation(
+        series, write=write, actor=actor, occurrence_date=occurrence_date, scope=scope
+    )
     if scope == Scope.THIS:
         write.delete_records(series.exceptions.filter(original_date=occurrence_date))
         exclude_date(series, occurrence_date, write=write)

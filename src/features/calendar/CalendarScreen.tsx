@@ -44,7 +44,12 @@ export function CalendarScreen() {
     selectDate(getAdjacentDate(view, date, direction, today));
 
   const period = view === 'week' ? 'Week' : 'Month';
-  const viewProps: ViewProps = { date, today, member, onAddEvent: canCreate ? addEvent : undefined };
+  const viewProps: ViewProps = {
+    date,
+    today,
+    member,
+    onAddEvent: canCreate ? addEvent : undefined,
+  };
   return (
     <Screen
       isScrollable={false}
@@ -72,7 +77,7 @@ export function CalendarScreen() {
       }
       header={
         <>
-          <Tabs
+          <Tabs<CalendarView>
             options={VIEWS.map((value) => ({ value, label: t(`calendar.views.${value}`) }))}
             value={view}
             onChange={setView}

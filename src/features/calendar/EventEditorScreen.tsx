@@ -38,10 +38,20 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
         }),
   );
   if (!event || !canEditEvent(member, event)) return <MissingRecordScreen />;
-  return <EventEditor event={event} date={date ?? getFirstSpan(event).startDate} isNew={!eventId} />;
+  return (
+    <EventEditor event={event} date={date ?? getFirstSpan(event).startDate} isNew={!eventId} />
+  );
 }
 
-function EventEditor({ event, date, isNew }: { event: CalendarEvent; date: string; isNew: boolean }) {
+function EventEditor({
+  event,
+  date,
+  isNew,
+}: {
+  event: CalendarEvent;
+  date: string;
+  isNew: boolean;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { askScope, sheet } = useScopeQuestion('edit');

@@ -66,7 +66,11 @@ export const OccurrenceRow = memo(function OccurrenceRow({ occurrence, date }: O
                 color="secondaryText"
                 maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
               >
-                {start ? end : end ? t('calendar.untilTime', { time: end }) : t('calendar.allDayShort')}
+                {start
+                  ? end
+                  : end
+                    ? t('calendar.untilTime', { time: end })
+                    : t('calendar.allDayShort')}
               </Text>
             )}
           </View>

@@ -106,7 +106,12 @@ export function TimingCard({ form, storedTimeZone, canRepeat }: TimingCardProps)
   );
 }
 
-function DateLine(props: { label: string; hasIcon?: boolean; error?: string; children: ReactNode }) {
+function DateLine(props: {
+  label: string;
+  hasIcon?: boolean;
+  error?: string;
+  children: ReactNode;
+}) {
   return (
     <View style={styles.line}>
       <View style={styles.icon}>{props.hasIcon && <Icon name="time-outline" />}</View>

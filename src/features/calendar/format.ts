@@ -93,7 +93,10 @@ export function formatEventDate(event: CalendarEvent, today: string): string {
 }
 
 /** "Weekly", or "Every 2 weeks". */
-export function formatFrequency({ recurrence, recurrence_interval: count }: RecurrenceRule): string {
+export function formatFrequency({
+  recurrence,
+  recurrence_interval: count,
+}: RecurrenceRule): string {
   return recurrence === 'none' || count === 1
     ? i18n.t(`calendar.frequency.${recurrence}`)
     : i18n.t(`calendar.interval.${recurrence}`, { count });

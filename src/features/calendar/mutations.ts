@@ -54,7 +54,12 @@ export function editEvent(edit: OccurrenceEdit, scope: Scope): CalendarEvent {
       method: 'patch',
       id: event.id,
       body: changes,
-      effects: [updateEffect('events', event.id, changes), ...getExceptions(event).map((exception) => updateEffect('events', exception.id, getInheritedChanges(exception, event, updated)))],
+      effects: [
+        updateEffect('events', event.id, changes),
+        ...getExceptions(event).map((exception) =>
+          updateEffect('events', exception.id, getInheritedChanges(exception, event, updated)),
+        ),
+      ],
       label: getLabel(updated),
     });
     return updated;
@@ -69,7 +74,12 @@ export function editEvent(edit: OccurrenceEdit, scope: Scope): CalendarEvent {
     effects: [
       buildRemovalEffect(event, date, scope),
       insertEffect('events', replacement),
-      ...movedExceptions.map((exception) => updateEffect('events', exception.id, { ...getInheritedChanges(exception, event, replacement), series_id: replacement.id })),
+      ...movedExceptions.map((exception) =>
+        updateEffect('events', exception.id, {
+          ...getInheritedChanges(exception, event, replacement),
+          series_id: replacement.id,
+        }),
+      ),
     ],
     label: getLabel(replacement),
   });

@@ -60,7 +60,9 @@ export function getOccurrence(event: CalendarEvent, date: string, timeZone: stri
 export function mayOverlap(event: CalendarEvent, paddedRange: DateRange): boolean {
   const start = event.start_date ?? event.start_at ?? '';
   const end = event.end_date ?? event.end_at ?? '';
-  return start <= paddedRange.toDate && (event.recurrence !== 'none' || end >= paddedRange.fromDate);
+  return (
+    start <= paddedRange.toDate && (event.recurrence !== 'none' || end >= paddedRange.fromDate)
+  );
 }
 
 /** Every occurrence of events that a viewer in timeZone sees on a date in range, unordered. */

@@ -95,7 +95,11 @@ export function getMaxGapDays(rule: RecurrenceRule): number {
 }
 
 /** The first date on or after fromDate that matches rule. */
-export function getNextRuleDate(rule: RecurrenceRule, anchorDate: string, fromDate: string): string {
+export function getNextRuleDate(
+  rule: RecurrenceRule,
+  anchorDate: string,
+  fromDate: string,
+): string {
   const toDate = addCalendarDays(fromDate, getMaxGapDays(rule));
   return getRuleDates(rule, anchorDate, { fromDate, toDate })[0] ?? anchorDate;
 }

@@ -1,4 +1,10 @@
-import { compareOccurrences, expandOccurrences, groupByDate, overlapsRange, padRange } from './occurrences';
+import {
+  compareOccurrences,
+  expandOccurrences,
+  groupByDate,
+  overlapsRange,
+  padRange,
+} from './occurrences';
 import type { CalendarEvent, DateRange, Occurrence } from './types';
 
 import { type Appointment, getAppointments } from '@/features/health/appointments';
@@ -8,9 +14,14 @@ import type { Destination } from '@/lib/navigation';
 import { isHouseholdMember } from '@/lib/roles';
 import { getRecords, getTable, type Tables } from '@/lib/sync/records';
 
-function convertAppointment(appointment: Appointment, familyTimeZone: string, timeZone: string): Occurrence {
+function convertAppointment(
+  appointment: Appointment,
+  familyTimeZone: string,
+  timeZone: string,
+): Occurrence {
   const { id, title, memberId, date, time } = appointment;
-  const start = time === null ? { date, time } : getWallClock(getInstant(date, time, familyTimeZone), timeZone);
+  const start =
+    time === null ? { date, time } : getWallClock(getInstant(date, time, familyTimeZone), timeZone);
   return {
     key: id,
     recordId: id,
@@ -25,7 +36,11 @@ function convertAppointment(appointment: Appointment, familyTimeZone: string, ti
   };
 }
 
-function getAppointmentOccurrences(tables: Tables, range: DateRange, timeZone: string): Occurrence[] {
+function getAppointmentOccurrences(
+  tables: Tables,
+  range: DateRange,
+  timeZone: string,
+): Occurrence[] {
   const familyTimeZone = getRecords(tables, 'families')[0]?.time_zone ?? timeZone;
   const { fromDate, toDate } = padRange(range);
   return getAppointments(tables)
@@ -36,7 +51,10 @@ function getAppointmentOccurrences(tables: Tables, range: DateRange, timeZone: s
 
 /** The events and health appointments in range, in order. timeZone is the phone's. */
 export function getOccurrences(tables: Tables, range: DateRange, timeZone: string): Occurrence[] {
-  return [...expandOccurrences(getRecords(tables, 'events'), range, timeZone), ...getAppointmentOccurrences(tables, range, timeZone)].sort(compareOccurrences);
+  return [
+    ...expandOccurrences(getRecords(tables, 'events'), range, timeZone),
+    ...getAppointmentOccurrences(tables, range, timeZone),
+  ].sort(compareOccurrences);
 }
 
 export function getDayOccurrences(tables: Tables, date: string, timeZone: string): Occurrence[] {
@@ -79,5 +97,7 @@ export function getEventDestination(event: Pick<CalendarEvent, 'id'>, date?: str
 }
 
 export function getOccurrenceDestination({ event, recordId, date }: Occurrence): Destination {
-  return event ? getEventDestination(event, date) : { name: 'HealthItem', params: { itemId: recordId } };
+  return event
+    ? getEventDestination(event, date)
+    : { name: 'HealthItem', params: { itemId: recordId } };
 }

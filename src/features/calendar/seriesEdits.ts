@@ -89,7 +89,11 @@ export function buildSuccessor(edit: OccurrenceEdit, id: string): CalendarEvent 
 }
 
 /** The changes to a series' details that reach exception: those that it has not overridden. */
-export function getInheritedChanges(exception: CalendarEvent, series: CalendarEvent, updatedSeries: CalendarEvent): Partial<CalendarEvent> {
+export function getInheritedChanges(
+  exception: CalendarEvent,
+  series: CalendarEvent,
+  updatedSeries: CalendarEvent,
+): Partial<CalendarEvent> {
   return Object.fromEntries(
     Object.entries(pickDetails(updatedSeries)).filter(([name, value]) => {
       const previous = Reflect.get(series, name);
