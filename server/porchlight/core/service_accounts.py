@@ -30,7 +30,7 @@ def get_access_token(*, key_file: str, scope: str) -> str:
     }
     form = {
         "grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer",
-        "assertion": jwt.encode(claims, account["private_key"], algorithm="RS256"),
+        "assertion": jwt.encode(claims, jwt.Key.load(account["private_key"], "RS256"), "RS256"),
     }
     response = httpx.post(account["token_uri"], data=form, timeout=REQUEST_TIMEOUT_SECONDS)
     grant = response.raise_for_status().json()

@@ -62,7 +62,7 @@ class FakeApple:
 
     def sign_payload(self, payload):
         headers = {"x5c": [b64encode(certificate).decode() for certificate in self.chain]}
-        return jwt.encode(payload, self.leaf_key, "ES256", headers)
+        return jwt.encode(payload, jwt.Key.load(self.leaf_key, "ES256"), "ES256", headers)
 
     def sign_transaction(self, family, *, start_day=-1, end_day=29, signed_day=0, **fields):
         return self.sign_payload(

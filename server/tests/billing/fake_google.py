@@ -28,9 +28,8 @@ class RequestHandler(BaseHTTPRequestHandler):
     def do_POST(self):
         form = parse_qs(self.rfile.read(int(self.headers["Content-Length"])).decode())
         audience = f"{self.server.url}/token"
-        claims = jwt.decode(
-            form["assertion"][0], PRIVATE_KEY.public_key(), ["RS256"], audience=audience
-        )
+        key = jwt.Key.load(PRIVATE_KEY.public_key(), "RS256")
+        claims = jwt.decode(form["assertion"][0], key, ["RS256"], audience=audience)
         assert claims["scope"] == "https://www.googleapis.com/auth/androidpublisher"
         self.send_json(200, {"access_token": ACCESS_TOKEN, "expires_in": 3599})
 

@@ -72,7 +72,7 @@ def test_certificate_that_expired_after_signing_is_accepted(demo, apple):
 
 @pytest.mark.parametrize("chain", [None, 7, [], ["a", "b", "c"], [1, 2, 3]], ids=str)
 def test_malformed_chain_is_refused(demo, apple, chain):
-    token = jwt.encode({}, apple.leaf_key, "ES256", {"x5c": chain})
+    token = jwt.encode({}, jwt.Key.load(apple.leaf_key, "ES256"), "ES256", {"x5c": chain})
 
     assert get_error(post_transaction(demo, token)) == INVALID
 

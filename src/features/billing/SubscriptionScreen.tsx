@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { OfferPicker } from './OfferPicker';
 import { OutcomeNotice } from './OutcomeNotice';
@@ -20,10 +20,11 @@ import { getServices } from '@/platform/services';
 import { useIsOffline } from '@/store/connection';
 import { useOnlineAction } from '@/store/onlineAction';
 import { useActiveMembers } from '@/store/records';
-import { spacing } from '@/theme';
+import { createStyles, spacing } from '@/theme';
 
 export function SubscriptionScreen({ route }: ScreenProps<'Subscription'>) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   const { billing } = getServices();
   const { family, tier, subscription, isOwner } = usePlan();
@@ -95,7 +96,11 @@ export function SubscriptionScreen({ route }: ScreenProps<'Subscription'>) {
       ) : (
         planCard
       )}
-      <TierTable limits={family.tier_limits} highlightedTier={selectedTier} reachedLimit={limit} />
+      <TierTable
+        limits={family.tier_limits}
+        highlightedTier={isOwner || limitText ? selectedTier : tier}
+        reachedLimit={limit}
+      />
       {renderPurchaseArea()}
       <View style={styles.links}>
         {isOwner && (
@@ -123,7 +128,7 @@ export function SubscriptionScreen({ route }: ScreenProps<'Subscription'>) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   heading: { gap: spacing.xs, paddingHorizontal: spacing.xs },
   links: {
     flexDirection: 'row',
@@ -131,5 +136,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginTop: -spacing.sm,
   },
-  footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-});
+  footer: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -42,7 +42,7 @@ def decode_signed_payload(token: str, root: x509.Certificate) -> dict[str, Any]:
         public_key = leaf.public_key()
         if not isinstance(public_key, EllipticCurvePublicKey):
             raise InvalidPurchaseError()
-        payload = jwt.decode(token, public_key, algorithms=["ES256"])
+        payload = jwt.decode(token, jwt.Key.load(public_key, "ES256"), algorithms=["ES256"])
         signed_at = parse_timestamp(payload["signedDate"])
     except VERIFICATION_ERRORS as error:
         raise InvalidPurchaseError() from error
