@@ -65,8 +65,9 @@ export function SubscriptionScreen({ route }: ScreenProps<'Subscription'>) {
 
   if (isActivated) {
     const tierName = t(`billing.tiers.${outcome.tier}`);
+    // The key resets the scroll position.
     return (
-      <Screen title={t('billing.title')} backIcon="close">
+      <Screen key="activated" title={t('billing.title')} backIcon="close">
         <EmptyState
           icon="sparkles"
           title={t(`billing.outcomes.${outcome.type}`, { tier: tierName })}

@@ -51,7 +51,7 @@ function Photo({ mediaKey, label, onSwipe }: PhotoProps) {
         <Image
           key={media.loaderKey}
           accessible
-          alt={label}
+          accessibilityLabel={label}
           source={media.source}
           contentFit="contain"
           allowDownscaling={false}

@@ -29,7 +29,7 @@ export function MediaImage({ mediaKey, label, style, isThumbnail }: MediaImagePr
         <Image
           key={media.loaderKey}
           accessible
-          alt={label}
+          accessibilityLabel={label}
           source={media.source}
           recyclingKey={mediaKey}
           cachePolicy="memory-disk"

@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const billing: Translation<typeof english> = {
   title: 'Pretplata',
   tiers: {
-    free: 'Besplatni',
+    free: 'Gratis',
     premium: 'Premium',
     family_plus: 'Family+',
   },
