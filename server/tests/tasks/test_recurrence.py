@@ -5,6 +5,7 @@ import pytest
 from django.utils import timezone
 
 from porchlight.tasks.models import Task
+from tests.rewards.support import get_notified_names
 from tests.tasks.support import create_task
 
 BERLIN = ZoneInfo("Europe/Berlin")
@@ -28,6 +29,15 @@ def test_chore_rotates_through_three_members(demo, parent_client):
         complete_open_task(parent_client)
 
     assert assignees == [first, second, third, first]
+
+
+def test_next_member_is_told_of_their_turn(demo, parent_client, child_client):
+    rotation_ids = [demo.child.id, demo.adult.id]
+    create_task(parent_client, demo.child, repeat="daily", rotation_ids=rotation_ids)
+
+    complete_open_task(child_client)
+
+    assert get_notified_names("task_rotated") == {"Emir"}
 
 
 def test_next_task_is_created_once(demo, parent_client, child_client):

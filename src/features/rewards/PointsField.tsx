@@ -16,6 +16,7 @@ interface PointsFieldProps<Values extends FieldValues> {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
   label: string;
+  hint?: string;
   presets?: readonly number[];
 }
 

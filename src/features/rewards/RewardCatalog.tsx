@@ -69,7 +69,7 @@ function RewardTile(props: { reward: Reward; member: Member; isRequested: boolea
         <Text variant="row" numberOfLines={3} style={styles.name}>
           {reward.name}
         </Text>
-        {canEdit && <Icon name="pencil" size={14} />}
+        {canEdit && <Icon name="create-outline" size={16} />}
       </View>
       <Text variant="detail" color="secondaryText">
         {describeAvailability()}

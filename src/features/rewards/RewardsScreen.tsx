@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BalanceCard } from './BalanceCard';
@@ -7,6 +7,7 @@ import { HistoryRow } from './HistoryRow';
 import { RedemptionRow } from './RedemptionRow';
 import { RewardCatalog } from './RewardCatalog';
 import { canEarnPoints, getEarningMembers, getHistory, getPendingRedemptions } from './selectors';
+import { useOlderRecords } from './useOlderRecords';
 
 import {
   Button,
@@ -29,8 +30,6 @@ import { isParent } from '@/lib/roles';
 import { useNow } from '@/lib/useNow';
 import { useActiveMembers, useCurrentMember, useRecords } from '@/store/records';
 
-import { useOlderRecords } from './useOlderRecords';
-
 export function useRewardsSummary(): string {
   const { t } = useTranslation();
   const member = useCurrentMember();
@@ -49,9 +48,8 @@ export function RewardsScreen({ route }: ScreenProps<'Rewards'>) {
   const canManage = isParent(actor);
   const earningMembers = getEarningMembers(useActiveMembers());
   const hasRewards = useRecords('rewards').length > 0;
-  const [selectedId, setSelectedId] = useState(route.params?.memberId);
   const choices = canManage ? earningMembers : [actor];
-  const member = choices.find(({ id }) => id === selectedId) ?? choices[0] ?? actor;
+  const member = choices.find(({ id }) => id === route.params?.memberId) ?? choices[0] ?? actor;
   if (!canEarnPoints(actor)) return <MissingRecordScreen />;
 
   const openEditor = () => navigation.navigate('RewardEditor', {});
@@ -71,7 +69,9 @@ export function RewardsScreen({ route }: ScreenProps<'Rewards'>) {
                 accessibilityLabel={`${choice.display_name}, ${t('rewards.points', { count: choice.points_balance ?? 0 })}`}
                 color={getMemberAccent(choice)}
                 isSelected={choice.id === member.id}
-                onPress={() => setSelectedId(choice.id)}
+                onPress={() =>
+                  navigation.dispatch(CommonActions.setParams({ memberId: choice.id }))
+                }
               />
             ))}
           </ChipScroller>

@@ -62,7 +62,7 @@ function RoutineDetail({ routine }: { routine: Routine }) {
       actions={
         canManage && (
           <IconButton
-            icon="pencil"
+            icon="create-outline"
             label={t('routines.editRoutine')}
             onPress={() => navigation.navigate('RoutineEditor', { routineId: routine.id })}
           />

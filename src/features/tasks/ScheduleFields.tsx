@@ -41,10 +41,13 @@ export function ScheduleFields({ form, members }: FieldsProps) {
   const { field: date, fieldState } = useController({ control: form.control, name: 'dueDate' });
   const { field: time } = useController({ control: form.control, name: 'dueTime' });
   const { field: repeat } = useController({ control: form.control, name: 'repeat' });
+  const tomorrow = addCalendarDays(today, 1);
+  const isOtherDate = date.value !== null && date.value !== today && date.value !== tomorrow;
   const dateChoices = [
     { label: t('tasks.groups.undated'), value: null },
     { label: t('common.today'), value: today },
-    { label: t('common.tomorrow'), value: addCalendarDays(today, 1) },
+    { label: t('common.tomorrow'), value: tomorrow },
+    { label: t('tasks.otherDate'), value: isOtherDate ? date.value : addCalendarDays(today, 7) },
   ];
 
   function handleTimeSwitch(isOn: boolean): void {

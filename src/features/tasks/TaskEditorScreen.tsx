@@ -21,7 +21,7 @@ import {
   TextField,
   useZodForm,
 } from '@/components';
-import { PointsField } from '@/features/rewards/public';
+import { canEarnPoints, PointsField } from '@/features/rewards/public';
 import type { Member } from '@/lib/api/types';
 import type { ScreenProps } from '@/lib/navigation';
 import { isParent } from '@/lib/roles';
@@ -57,16 +57,16 @@ function TaskEditor({ task, isNew }: { task: Task; isNew: boolean }) {
   const isDeleted = useRef(false);
   const isOpen = task.status === 'open';
   const assignee = useRecord('members', useWatch({ control, name: 'assignee_id' }));
-  const canSetPoints = isOpen && isParent(member) && assignee?.role !== 'service_worker';
+  const pointsHint =
+    assignee && !canEarnPoints(assignee)
+      ? t('tasks.earnsNoPoints', { name: assignee.display_name })
+      : undefined;
 
   function handleSave(values: TaskValues): void {
     const fields = toTaskFields(values, task, timeZone);
     const [firstInRotationId] = fields.rotation_ids;
     if (isNew && firstInRotationId && !fields.rotation_ids.includes(fields.assignee_id ?? '')) {
       fields.assignee_id = firstInRotationId;
-    }
-    if (isOpen && assignee?.role === 'service_worker' && fields.rotation_ids.length === 0) {
-      fields.points = 0;
     }
     if (isNew) createRecord('tasks', { ...task, ...fields }, { label: fields.title });
     else updateRecord('tasks', task, fields, { label: fields.title });
@@ -106,8 +106,13 @@ function TaskEditor({ task, isNew }: { task: Task; isNew: boolean }) {
         <>
           <ScheduleFields form={form} members={assignableMembers} />
           <Card>
-            {canSetPoints && (
-              <PointsField control={control} name="points" label={t('rewards.pointsLabel')} />
+            {isParent(member) && (
+              <PointsField
+                control={control}
+                name="points"
+                label={t('rewards.pointsLabel')}
+                hint={pointsHint}
+              />
             )}
             <Controller
               control={control}

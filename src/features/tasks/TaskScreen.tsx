@@ -46,7 +46,7 @@ function TaskDetail({ task }: { task: Task }) {
       actions={
         canEditTask(member, task) && (
           <IconButton
-            icon="pencil"
+            icon="create-outline"
             label={t('tasks.editTask')}
             onPress={() => navigation.navigate('TaskEditor', { taskId: task.id })}
           />

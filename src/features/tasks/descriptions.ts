@@ -37,12 +37,13 @@ export function describeTask(task: Task, clock: Clock, t: TFunction): string {
   if (task.status === 'approved') return '';
   if (task.send_back_reason) return t('tasks.sentBack', { reason: task.send_back_reason });
   const isRepeating = task.repeat !== 'none';
-  return [
-    describeDue(task, clock, t),
+  const traits = [
     isRepeating && t(`tasks.repeats.${task.repeat}`),
     isRepeating && task.rotation_ids.length > 1 && t('tasks.takesTurns'),
     task.requires_photo && t('tasks.needsPhoto'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ].filter(Boolean);
+  const due = describeDue(task, clock, t);
+  // Lists put today's tasks under "Today", so a line with other content need not repeat it.
+  const showsDue = due !== null && (traits.length === 0 || due !== t('tasks.dueToday'));
+  return (showsDue ? [due, ...traits] : traits).join(' · ');
 }

@@ -27,6 +27,8 @@ export const tasks: Translation<typeof english> = {
   "pet": "Za ljubimca",
   "due": "Rok",
   "dueDate": "Datum roka",
+  "otherDate": "Drugi datum",
+  "earnsNoPoints": "{{name}} ne skuplja bodove.",
   "dueTime": "Vrijeme roka",
   "dueDateRange": "Odaberi datum između 2000. i 2100. godine.",
   "timeAndReminder": "Vrijeme i podsjetnik",

@@ -27,6 +27,8 @@ export const tasks: Translation<typeof english> = {
   "pet": "Für ein Haustier",
   "due": "Fällig",
   "dueDate": "Fälligkeitsdatum",
+  "otherDate": "Anderes Datum",
+  "earnsNoPoints": "{{name}} sammelt keine Punkte.",
   "dueTime": "Uhrzeit",
   "dueDateRange": "Wähle ein Datum zwischen 2000 und 2100.",
   "timeAndReminder": "Uhrzeit und Erinnerung",

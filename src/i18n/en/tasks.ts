@@ -24,6 +24,8 @@ export const tasks = {
   "pet": "For a pet",
   "due": "Due",
   "dueDate": "Due date",
+  "otherDate": "Other date",
+  "earnsNoPoints": "{{name}} doesn’t collect points.",
   "dueTime": "Due time",
   "dueDateRange": "Choose a date between 2000 and 2100.",
   "timeAndReminder": "Time and reminder",

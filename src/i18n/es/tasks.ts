@@ -27,6 +27,8 @@ export const tasks: Translation<typeof english> = {
   "pet": "Para una mascota",
   "due": "Vence",
   "dueDate": "Fecha límite",
+  "otherDate": "Otra fecha",
+  "earnsNoPoints": "{{name}} no acumula puntos.",
   "dueTime": "Hora límite",
   "dueDateRange": "Elige una fecha entre 2000 y 2100.",
   "timeAndReminder": "Hora y recordatorio",
