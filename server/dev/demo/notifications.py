@@ -1,7 +1,15 @@
+"""Runs last: marks some of the other modules' notifications as read, and adds a past export."""
+
+from datetime import timedelta
+
 from dev.demo.family import DemoFamily
+from porchlight.exports.models import Export, ExportStatus
 from porchlight.notifications.models import NotificationCategory
 from porchlight.notifications.services import send_notification
 from porchlight.sync.writes import FamilyWrite
+
+UNREAD_COUNT = 3
+INTERVAL = timedelta(hours=3, minutes=17)
 
 
 def add_demo_records(write: FamilyWrite, demo: DemoFamily) -> None:
@@ -12,4 +20,12 @@ def add_demo_records(write: FamilyWrite, demo: DemoFamily) -> None:
         record=demo.service_worker,
         recipients=[demo.parent, demo.co_parent],
         actor=demo.service_worker,
+    )
+    write.create_record(
+        Export,
+        member=demo.parent,
+        status=ExportStatus.EXPIRED,
+        file_name="demo.zip",
+        created_at=demo.get_datetime(-20, 19),
+        expires_at=demo.get_datetime(-19, 19),
     )

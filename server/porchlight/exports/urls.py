@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from porchlight.exports import views
+from porchlight.sync.viewsets import FAMILY_PREFIX, build_collection_urls
+
+urlpatterns = [
+    path(f"{FAMILY_PREFIX}/events/import", views.CalendarImportView.as_view()),
+    *build_collection_urls(views.ExportViewSet),
+]
