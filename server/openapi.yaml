@@ -892,6 +892,191 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/events/import:
+    post:
+      operationId: families_events_import_create
+      description: Imports an .ics file in one transaction. Repeating a request changes
+        nothing.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/CalendarImportRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportReport'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/exports:
+    get:
+      operationId: families_exports_list
+      description: The caller's data export. Its status arrives through the change
+        feed.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedExportList'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: families_exports_create
+      description: The caller's data export. Its status arrives through the change
+        feed.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExportRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/exports/{id}:
+    get:
+      operationId: families_exports_retrieve
+      description: The caller's data export. Its status arrives through the change
+        feed.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Export'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/exports/{id}/download:
+    get:
+      operationId: families_exports_download_retrieve
+      description: The caller's data export. Its status arrives through the change
+        feed.
+      parameters:
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/v1/families/{family_id}/grades:
     get:
       operationId: families_grades_list
@@ -5863,6 +6048,36 @@ components:
           maxLength: 100000
       required:
       - signedPayload
+    CalendarImportRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+        dry_run:
+          type: boolean
+          default: false
+          description: Report, and store nothing.
+        assignee_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        category:
+          enum:
+          - general
+          - school
+          - health
+          type: string
+          x-spec-enum-id: 3cecf434ade0b4b5
+          default: general
+        applies_to_existing:
+          type: boolean
+          default: false
+          description: Give assignee_ids and category to matched events too.
+      required:
+      - file
     ChangeRoleRequest:
       type: object
       properties:
@@ -6501,6 +6716,52 @@ components:
       required:
       - id
       - title
+    Export:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - pending
+          - ready
+          - failed
+          - expired
+          type: string
+          x-spec-enum-id: 58df0a413286374f
+          readOnly: true
+        size_bytes:
+          type: integer
+          readOnly: true
+          nullable: true
+        expires_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - expires_at
+      - id
+      - size_bytes
+      - status
+    ExportRequest:
+      type: object
+      description: The base of synced records. The client supplies the id. context["member"]
+        is the caller.
+      properties:
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
     Family:
       type: object
       description: The base of synced records. The client supplies the id. context["member"]
@@ -6752,6 +7013,91 @@ components:
       - member_id
       - name
       - type
+    ImportRemark:
+      type: object
+      properties:
+        reason:
+          enum:
+          - cancelled
+          - invalid_dates
+          - not_an_event
+          - duplicate
+          - not_editable
+          - no_upcoming_occurrence
+          - unsupported_rule
+          - range_change
+          - expanded
+          - unknown_time_zone
+          - unreadable_line
+          - shortened
+          - private
+          type: string
+          x-spec-enum-id: 177705d913537170
+        count:
+          type: integer
+        titles:
+          type: array
+          items:
+            type: string
+      required:
+      - count
+      - reason
+      - titles
+    ImportReport:
+      type: object
+      properties:
+        created_count:
+          type: integer
+        updated_count:
+          type: integer
+        unchanged_count:
+          type: integer
+        deleted_count:
+          type: integer
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportedEvent'
+          description: A sample, upcoming events first.
+        remarks:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRemark'
+      required:
+      - created_count
+      - deleted_count
+      - events
+      - remarks
+      - unchanged_count
+      - updated_count
+    ImportedEvent:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 120
+        start_at:
+          type: string
+          format: date-time
+          nullable: true
+        start_date:
+          type: string
+          format: date
+          nullable: true
+        recurrence:
+          enum:
+          - none
+          - daily
+          - weekly
+          - monthly
+          - yearly
+          type: string
+          x-spec-enum-id: c4d4b59153afb43a
+      required:
+      - recurrence
+      - start_at
+      - start_date
+      - title
     Invite:
       type: object
       description: The base of synced records. The client supplies the id. context["member"]
@@ -7612,6 +7958,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Event'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedExportList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Export'
         next_cursor:
           type: string
           nullable: true
@@ -9373,6 +9732,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Event'
+        exports:
+          type: array
+          items:
+            $ref: '#/components/schemas/Export'
         health-items:
           type: array
           items:

@@ -1,15 +1,10 @@
-"""Runs last: marks some of the other modules' notifications as read, and adds a past export."""
-
-from datetime import timedelta
+"""A notification beside those that the other modules send, and a past export."""
 
 from dev.demo.family import DemoFamily
 from porchlight.exports.models import Export, ExportStatus
 from porchlight.notifications.models import NotificationCategory
 from porchlight.notifications.services import send_notification
 from porchlight.sync.writes import FamilyWrite
-
-UNREAD_COUNT = 3
-INTERVAL = timedelta(hours=3, minutes=17)
 
 
 def add_demo_records(write: FamilyWrite, demo: DemoFamily) -> None:

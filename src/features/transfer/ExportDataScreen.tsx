@@ -55,7 +55,9 @@ export function ExportDataScreen() {
             : t('transfer.export.intro', { family: family.name })
         }
       />
-      {status === 'pending' && <Notice icon="time-outline" message={t('transfer.export.pending')} />}
+      {status === 'pending' && (
+        <Notice icon="time-outline" message={t('transfer.export.pending')} />
+      )}
       {status === 'failed' && (
         <Notice icon="alert-circle-outline" color="error" message={t('transfer.export.failed')} />
       )}

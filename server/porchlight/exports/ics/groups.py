@@ -70,13 +70,14 @@ def build_group(
         main.add_remark(RemarkReason.CANCELLED)
         return group
     try:
-        entry = main.read_entry()
         exclusions = main.read_dates("EXDATE")
-        extra_starts = {entry.convert_to_wall_time(value) for value in main.read_dates("RDATE")}
+        additions = main.read_dates("RDATE")
+        entry = main.read_entry()
     except InvalidDatesError:
         main.add_remark(RemarkReason.INVALID_DATES)
         return None
 
+    extra_starts = {entry.convert_to_wall_time(value) for value in additions}
     skipped_starts = add_overrides(group, entry, overrides)
     skipped_starts |= {entry.convert_to_wall_time(value) for value in exclusions}
     try:

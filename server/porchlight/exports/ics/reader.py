@@ -47,7 +47,8 @@ def parse_calendars(content: bytes) -> list[Calendar]:
     if content.startswith(b"PK"):
         message = _("This is a ZIP file. Unpack it first, then choose the .ics file inside.")
         raise ApiError(code="not_a_calendar", message=message)
-    if b"BEGIN:VCALENDAR" not in content[:100].upper():
+    # Without its zero bytes, a UTF-16 calendar passes here and gets the message about UTF-8.
+    if b"BEGIN:VCALENDAR" not in content[:100].replace(b"\0", b"").upper():
         message = _("This isn’t a calendar file. Choose a file that ends in .ics.")
         raise ApiError(code="not_a_calendar", message=message)
     if content.upper().count(b"\nBEGIN:VEVENT") > MAX_EVENT_COUNT:
