@@ -59,6 +59,23 @@ test('a child shares their location from any screen', async ({ family, openPhone
   await expect(getRequestSheet(child)).toBeHidden();
 });
 
+test('a tapped push opens the request', async ({ family, openPhone }) => {
+  const child = await openPhone(family, 'child');
+  const body = { id: randomUUID(), child_id: family.members.child.id };
+  await callAs(family, 'parent', 'POST', 'location-requests', body);
+  const push = {
+    family_id: family.id,
+    type: 'location_requested',
+    category: 'safety',
+    ref_id: body.id,
+  } as const;
+
+  await child.evaluate((value) => fakeControls.push.firePush(value), push);
+
+  await expect(getRequestSheet(child)).toBeVisible();
+  await expect(child.getByRole('heading', { name: 'Safety' })).toBeVisible();
+});
+
 test('a child declines a request', async ({ family, openPhone }) => {
   const parent = await openSafety(await openPhone(family, 'parent'));
   const child = await openPhone(family, 'child');

@@ -1,10 +1,11 @@
 /** Generates the native projects in a temporary directory, and checks what they ask users for. */
-import { AndroidConfig } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
+
+import { AndroidConfig } from 'expo/config-plugins';
 
 const PROJECT_ROOT = resolve(__dirname, '..');
 const LANGUAGES = ['en', 'de', 'bs', 'es'];

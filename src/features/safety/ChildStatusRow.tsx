@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -43,6 +44,7 @@ interface ChildStatusRowProps {
 
 export function ChildStatusRow({ child, onShowOnMap }: ChildStatusRowProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const location = findLocation(useRecords('child-locations'), child.id);
   if (location && child.user_id !== null) {
     return <SharingChildRow child={child} location={location} onShowOnMap={onShowOnMap} />;
@@ -52,6 +54,8 @@ export function ChildStatusRow({ child, onShowOnMap }: ChildStatusRowProps) {
       leading={<Avatar member={child} size={40} />}
       title={child.display_name}
       detail={t(child.user_id === null ? 'safety.noLogin' : 'safety.sharingOff')}
+      hasChevron
+      onPress={() => navigation.navigate('Member', { memberId: child.id })}
     />
   );
 }

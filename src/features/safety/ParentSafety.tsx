@@ -18,6 +18,7 @@ import { useActiveMembers, useFamily, useRecords } from '@/store/records';
 
 export function ParentSafety() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const children = useActiveMembers().filter(({ role }) => role === 'child');
   const [focusedChildId, setFocusedChildId] = useState<string | null>(null);
 
@@ -43,6 +44,10 @@ export function ParentSafety() {
             color="safety"
             title={t('safety.noChildren')}
             message={t('safety.noChildrenMessage')}
+            action={{
+              label: t('safety.openMembers'),
+              onPress: () => navigation.navigate('Members'),
+            }}
           />
         )}
       </Card>
