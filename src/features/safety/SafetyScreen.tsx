@@ -7,6 +7,7 @@ import { EmergencyNote, NotAllowedScreen } from './notices';
 import { canUseSafety, getLastPosition, getOpenPickups } from './selectors';
 
 import { Screen } from '@/components';
+import { NotificationPermissionNotice } from '@/features/notifications/public';
 import { isParent } from '@/lib/roles';
 import { getRecords } from '@/lib/sync/records';
 import { useNow } from '@/lib/useNow';
@@ -19,6 +20,7 @@ export function SafetyScreen() {
   return (
     <Screen title={t('safety.title')}>
       <EmergencyNote />
+      <NotificationPermissionNotice />
       {isParent(member) ? <ParentSafety /> : <ChildSafety />}
     </Screen>
   );
