@@ -26,6 +26,7 @@ export * from './PendingBadge';
 export * from './ProgressBar';
 export * from './Row';
 export * from './Screen';
+export * from './SearchField';
 export * from './SectionHeader';
 export * from './Sheet';
 export * from './Skeleton';

@@ -1,27 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { HeroCard, Screen, Text } from '@/components';
-import { formatDate } from '@/lib/dates';
-import { useNow } from '@/lib/useNow';
-import { useCurrentMember, useFamily } from '@/store/records';
+import { ChildGreeting } from './ChildGreeting';
+import { FirstRunChecklist, useFirstRunSteps } from './FirstRunChecklist';
+import { Greeting } from './Greeting';
+import {
+  ApprovalsSection,
+  BalancesSection,
+  ListsSection,
+  NextDoseCard,
+  NotificationsSection,
+  RoutineCards,
+  RoutinesSection,
+  TasksSection,
+  TodaySection,
+} from './sections';
+import { useAgenda } from './useAgenda';
+
+import { EmptyState, IconButton, Screen } from '@/components';
+import { FamilySwitcher } from '@/features/members/public';
+import { useUnreadCount } from '@/features/notifications/public';
+import { ChildSafetyActions, PickupRequestsCard } from '@/features/safety/public';
+import { LessonsTodayCard } from '@/features/school/public';
+import { isHouseholdMember, isParent } from '@/lib/roles';
+import { useCurrentMember } from '@/store/records';
 
 export function HomeScreen() {
   const { t } = useTranslation();
-  const now = useNow();
+  const navigation = useNavigation();
   const member = useCurrentMember();
+  const unreadCount = useUnreadCount();
   return (
-    <Screen title={useFamily().name}>
-      <HeroCard>
-        <View>
-          <Text variant="detail" color="onBrand">
-            {formatDate(now, 'long')}
-          </Text>
-          <Text role="heading" variant="title" color="onBrand">
-            {t('home.welcome', { name: member.display_name })}
-          </Text>
-        </View>
-      </HeroCard>
+    <Screen
+      title={<FamilySwitcher />}
+      actions={
+        <>
+          <IconButton icon="search-outline" label={t('search.title')} onPress={() => navigation.navigate('Search')} />
+          <IconButton
+            icon="notifications-outline"
+            label={t(unreadCount > 0 ? 'home.inboxUnread' : 'home.inbox', { number: unreadCount })}
+            badgeCount={unreadCount}
+            onPress={() => navigation.navigate('Notifications')}
+          />
+        </>
+      }
+    >
+      {member.role === 'child' ? <ChildHome /> : <AdultHome />}
+      <NotificationsSection />
     </Screen>
   );
+}
+
+function ChildHome() {
+  const member = useCurrentMember();
+  const agenda = useAgenda();
+  return (
+    <>
+      <ChildGreeting />
+      <NextDoseCard />
+      <RoutineCards routines={agenda.routines} />
+      <ChildSafetyActions />
+      <TasksSection tasks={agenda.tasks} />
+      <TodaySection agenda={agenda} />
+      <LessonsTodayCard childId={member.id} />
+      {agenda.isEmpty && <EmptyDay />}
+    </>
+  );
+}
+
+function AdultHome() {
+  const member = useCurrentMember();
+  const agenda = useAgenda();
+  const firstRunSteps = useFirstRunSteps();
+  return (
+    <>
+      <Greeting agenda={agenda} isFirstRun={firstRunSteps !== null} />
+      <PickupRequestsCard />
+      <NextDoseCard />
+      {firstRunSteps && <FirstRunChecklist steps={firstRunSteps} />}
+      <TodaySection agenda={agenda} />
+      <RoutinesSection routines={agenda.routines} />
+      <TasksSection tasks={agenda.tasks} />
+      <ApprovalsSection agenda={agenda} />
+      {agenda.isEmpty && <EmptyDay />}
+      {isParent(member) && <BalancesSection />}
+      {!isHouseholdMember(member) && <ListsSection />}
+    </>
+  );
+}
+
+function EmptyDay() {
+  const { t } = useTranslation();
+  const messageKey = isParent(useCurrentMember()) ? 'home.emptyMessage' : 'home.emptyMessageOthers';
+  return <EmptyState icon="sunny-outline" color="calendar" title={t('home.emptyTitle')} message={t(messageKey)} />;
 }

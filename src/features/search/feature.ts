@@ -1,3 +1,11 @@
+import { SearchScreen } from './SearchScreen';
+
 import type { Feature } from '@/lib/feature';
 
-export const searchFeature: Feature = {};
+declare module '@/lib/navigation' {
+  interface ScreenParams {
+    Search: undefined;
+  }
+}
+
+export const searchFeature: Feature = { screens: { Search: SearchScreen } };

@@ -5,6 +5,7 @@ export const common: Translation<typeof english> = {
   add: 'Dodaj',
   back: 'Nazad',
   cancel: 'Odustani',
+  clear: 'Očisti',
   close: 'Zatvori',
   delete: 'Izbriši',
   discard: 'Odbaci',

@@ -5,6 +5,7 @@ export const common: Translation<typeof english> = {
   add: 'Hinzufügen',
   back: 'Zurück',
   cancel: 'Abbrechen',
+  clear: 'Leeren',
   close: 'Schließen',
   delete: 'Löschen',
   discard: 'Verwerfen',

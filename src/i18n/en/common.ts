@@ -2,6 +2,7 @@ export const common = {
   add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
+  clear: 'Clear',
   close: 'Close',
   delete: 'Delete',
   discard: 'Discard',

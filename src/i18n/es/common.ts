@@ -5,6 +5,7 @@ export const common: Translation<typeof english> = {
   add: 'Añadir',
   back: 'Atrás',
   cancel: 'Cancelar',
+  clear: 'Borrar',
   close: 'Cerrar',
   delete: 'Eliminar',
   discard: 'Descartar',
