@@ -29,7 +29,12 @@ export function SearchField(props: SearchFieldProps) {
         style={styles.input}
       />
       {props.value !== '' && (
-        <IconButton icon="close-circle" variant="plain" label={t('common.clear')} onPress={() => props.onChangeText('')} />
+        <IconButton
+          icon="close-circle"
+          variant="plain"
+          label={t('common.clear')}
+          onPress={() => props.onChangeText('')}
+        />
       )}
     </View>
   );

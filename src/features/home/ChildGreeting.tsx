@@ -44,7 +44,14 @@ export function ChildGreeting() {
             </Text>
           </View>
         </View>
-        {reward && <ProgressBar isOnBrand color="highlight" label={reward.name} progress={balance / reward.cost} />}
+        {reward && (
+          <ProgressBar
+            isOnBrand
+            color="highlight"
+            label={reward.name}
+            progress={balance / reward.cost}
+          />
+        )}
       </HeroCard>
     </Touchable>
   );

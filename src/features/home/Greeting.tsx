@@ -39,16 +39,30 @@ export function Greeting({ agenda, isFirstRun }: { agenda: Agenda; isFirstRun: b
   );
 }
 
-function Counters({ agenda: { occurrences, tasks, submittedTasks, redemptions } }: { agenda: Agenda }) {
+function Counters({
+  agenda: { occurrences, tasks, submittedTasks, redemptions },
+}: {
+  agenda: Agenda;
+}) {
   const { t } = useTranslation();
   const member = useCurrentMember();
   const listCount = useTable('lists').size;
   const hasOnlyRedemptions = submittedTasks.length === 0 && redemptions.length > 0;
   return (
     <View style={styles.counters}>
-      <Counter icon="calendar" label={t('home.events')} count={occurrences.length} destination={CALENDAR_TAB} />
+      <Counter
+        icon="calendar"
+        label={t('home.events')}
+        count={occurrences.length}
+        destination={CALENDAR_TAB}
+      />
       {!hasRole(member, 'observer') && (
-        <Counter icon="checkmark-circle" label={t('home.tasksCounter')} count={tasks.length} destination={TASKS_TAB} />
+        <Counter
+          icon="checkmark-circle"
+          label={t('home.tasksCounter')}
+          count={tasks.length}
+          destination={TASKS_TAB}
+        />
       )}
       {isParent(member) && (
         <Counter
@@ -59,19 +73,38 @@ function Counters({ agenda: { occurrences, tasks, submittedTasks, redemptions } 
         />
       )}
       {hasRole(member, 'adult') && (
-        <Counter icon="star" label={t('home.points')} count={member.points_balance ?? 0} destination={REWARDS} />
+        <Counter
+          icon="star"
+          label={t('home.points')}
+          count={member.points_balance ?? 0}
+          destination={REWARDS}
+        />
       )}
       {!isHouseholdMember(member) && (
-        <Counter icon="cart" label={t('lists.title')} count={listCount} destination={{ name: 'Lists', params: undefined }} />
+        <Counter
+          icon="cart"
+          label={t('lists.title')}
+          count={listCount}
+          destination={{ name: 'Lists', params: undefined }}
+        />
       )}
     </View>
   );
 }
 
-function Counter(props: { icon: IconName; label: string; count: number; destination: Destination }) {
+function Counter(props: {
+  icon: IconName;
+  label: string;
+  count: number;
+  destination: Destination;
+}) {
   const { icon, label, count, destination } = props;
   return (
-    <Touchable aria-label={`${label}: ${count}`} onPress={() => openDestination(destination)} style={styles.counter}>
+    <Touchable
+      aria-label={`${label}: ${count}`}
+      onPress={() => openDestination(destination)}
+      style={styles.counter}
+    >
       <View style={styles.countLine}>
         <Icon name={icon} color="onBrand" size={16} />
         <Text variant="title" color="onBrand">

@@ -35,7 +35,11 @@ export function HomeScreen() {
       title={<FamilySwitcher />}
       actions={
         <>
-          <IconButton icon="search-outline" label={t('search.title')} onPress={() => navigation.navigate('Search')} />
+          <IconButton
+            icon="search-outline"
+            label={t('search.title')}
+            onPress={() => navigation.navigate('Search')}
+          />
           <IconButton
             icon="notifications-outline"
             label={t(unreadCount > 0 ? 'home.inboxUnread' : 'home.inbox', { number: unreadCount })}
@@ -92,5 +96,12 @@ function AdultHome() {
 function EmptyDay() {
   const { t } = useTranslation();
   const messageKey = isParent(useCurrentMember()) ? 'home.emptyMessage' : 'home.emptyMessageOthers';
-  return <EmptyState icon="sunny-outline" color="calendar" title={t('home.emptyTitle')} message={t(messageKey)} />;
+  return (
+    <EmptyState
+      icon="sunny-outline"
+      color="calendar"
+      title={t('home.emptyTitle')}
+      message={t(messageKey)}
+    />
+  );
 }

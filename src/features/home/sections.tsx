@@ -34,11 +34,16 @@ function Section<Item>({ title, items, maxCount = MAX_ROW_COUNT, ...props }: Sec
   const { t } = useTranslation();
   if (items.length === 0) return null;
   const label =
-    items.length > maxCount ? t('home.allCount', { number: items.length }) : (props.linkLabel ?? t('home.all'));
+    items.length > maxCount
+      ? t('home.allCount', { number: items.length })
+      : (props.linkLabel ?? t('home.all'));
   const onPress = () => openDestination(props.destination);
   return (
     <>
-      <SectionHeader title={title} action={{ label, accessibilityLabel: `${label}: ${title}`, onPress }} />
+      <SectionHeader
+        title={title}
+        action={{ label, accessibilityLabel: `${label}: ${title}`, onPress }}
+      />
       <Card>{items.slice(0, maxCount).map(props.renderRow)}</Card>
     </>
   );
@@ -62,7 +67,9 @@ export function TodaySection({ agenda: { occurrences, date } }: { agenda: Agenda
       linkLabel={t('calendar.title')}
       destination={CALENDAR_TAB}
       items={occurrences}
-      renderRow={(occurrence) => <OccurrenceRow key={occurrence.key} occurrence={occurrence} date={date} />}
+      renderRow={(occurrence) => (
+        <OccurrenceRow key={occurrence.key} occurrence={occurrence} date={date} />
+      )}
     />
   );
 }
@@ -115,7 +122,9 @@ export function ApprovalsSection({ agenda: { submittedTasks, redemptions } }: { 
 
 export function BalancesSection() {
   const { t } = useTranslation();
-  const members = useActiveMembers().filter(({ role, points_balance }) => role === 'child' || points_balance);
+  const members = useActiveMembers().filter(
+    ({ role, points_balance }) => role === 'child' || points_balance,
+  );
   return (
     <Section
       title={t('home.points')}
@@ -157,7 +166,9 @@ export function NotificationsSection() {
       destination={{ name: 'Notifications', params: undefined }}
       items={unread}
       maxCount={MAX_PREVIEW_COUNT}
-      renderRow={(notification) => <NotificationRow key={notification.id} notification={notification} now={now} />}
+      renderRow={(notification) => (
+        <NotificationRow key={notification.id} notification={notification} now={now} />
+      )}
     />
   );
 }

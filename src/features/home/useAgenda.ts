@@ -33,8 +33,15 @@ export function useAgenda(): Agenda {
   const allRedemptions = useRecords('redemptions');
   const canApprove = isParent(member);
 
-  const routines = getTodaysRoutines(useRecords('routines'), useFamilyToday(), canApprove ? undefined : member.id);
-  const tasks = useMemo(() => getDueTasks(allTasks, member.id, now, timeZone), [allTasks, member.id, now, timeZone]);
+  const routines = getTodaysRoutines(
+    useRecords('routines'),
+    useFamilyToday(),
+    canApprove ? undefined : member.id,
+  );
+  const tasks = useMemo(
+    () => getDueTasks(allTasks, member.id, now, timeZone),
+    [allTasks, member.id, now, timeZone],
+  );
   const submittedTasks = canApprove ? getTasksAwaitingApproval(allTasks) : [];
   const redemptions = canApprove ? getPendingRedemptions(allRedemptions) : [];
   const lists = { occurrences, routines, tasks, submittedTasks, redemptions };

@@ -5,21 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from './ListRow';
 import { canEditItems } from './permissions';
 
-import {
-  EmptyState,
-  Fab,
-  getRecordId,
-  GroupedList,
-  Screen,
-} from '@/components';
+import { EmptyState, Fab, getRecordId, GroupedList, Screen } from '@/components';
 import { compareStrings } from '@/lib/text';
 import { ensureCapacity } from '@/lib/tiers';
-import {
-  useCurrentMember,
-  useFamily,
-  useRecords,
-  useTable,
-} from '@/store/records';
+import { useCurrentMember, useFamily, useRecords, useTable } from '@/store/records';
 
 export function useListsSummary(): string {
   const { t } = useTranslation();
@@ -76,4 +65,3 @@ export function ListsScreen() {
     </Screen>
   );
 }
-

@@ -25,7 +25,9 @@ export function SearchScreen() {
     () =>
       searchRecords(tables, query).map(({ collection, matchCount, results }) => {
         const count =
-          matchCount > results.length ? t('common.progress', { done: results.length, total: matchCount }) : matchCount;
+          matchCount > results.length
+            ? t('common.progress', { done: results.length, total: matchCount })
+            : matchCount;
         const title = `${t(`search.groups.${collection}`)} · ${count}`;
         return { key: collection, header: { title, isQuiet: true }, items: results };
       }),
@@ -51,7 +53,14 @@ export function SearchScreen() {
     <Screen
       title={t('search.title')}
       isScrollable={false}
-      header={<SearchField autoFocus label={t('search.placeholder')} value={text} onChangeText={setText} />}
+      header={
+        <SearchField
+          autoFocus
+          label={t('search.placeholder')}
+          value={text}
+          onChangeText={setText}
+        />
+      }
     >
       <GroupedList
         sections={sections}

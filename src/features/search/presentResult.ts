@@ -34,10 +34,16 @@ interface Presentation {
   destination: Destination;
 }
 
-export function presentResult({ collection, record }: SearchResult, tables: Tables, t: TFunction): Presentation {
+export function presentResult(
+  { collection, record }: SearchResult,
+  tables: Tables,
+  t: TFunction,
+): Presentation {
   const now = new Date();
-  const getName = (memberId: string | null) => getTable(tables, 'members').get(memberId ?? '')?.display_name;
-  const formatDay = (timestamp: string | null) => timestamp && formatRelativeDay(new Date(timestamp), now);
+  const getName = (memberId: string | null) =>
+    getTable(tables, 'members').get(memberId ?? '')?.display_name;
+  const formatDay = (timestamp: string | null) =>
+    timestamp && formatRelativeDay(new Date(timestamp), now);
   const presentSchoolRecord = (
     childId: string,
     tab: 'timetable' | 'grades' | 'contacts' | 'notes',
@@ -51,7 +57,10 @@ export function presentResult({ collection, record }: SearchResult, tables: Tabl
 
   switch (collection) {
     case 'members':
-      return { title: record.display_name, destination: { name: 'Member', params: { memberId: record.id } } };
+      return {
+        title: record.display_name,
+        destination: { name: 'Member', params: { memberId: record.id } },
+      };
     case 'events':
       return {
         title: record.title,
@@ -61,7 +70,10 @@ export function presentResult({ collection, record }: SearchResult, tables: Tabl
     case 'tasks':
       return {
         title: record.title,
-        details: [getName(record.assignee_id), record.status === 'open' ? formatDay(record.due_at) : t('common.done')],
+        details: [
+          getName(record.assignee_id),
+          record.status === 'open' ? formatDay(record.due_at) : t('common.done'),
+        ],
         destination: { name: 'Task', params: { taskId: record.id } },
       };
     case 'routines':
@@ -77,11 +89,19 @@ export function presentResult({ collection, record }: SearchResult, tables: Tabl
     case 'list-items':
       return {
         title: record.name,
-        details: [getTable(tables, 'lists').get(record.list_id)?.title, record.quantity, record.checked && t('common.done')],
+        details: [
+          getTable(tables, 'lists').get(record.list_id)?.title,
+          record.quantity,
+          record.checked && t('common.done'),
+        ],
         destination: { name: 'List', params: { listId: record.list_id } },
       };
     case 'notes':
-      return { title: record.title, details: [record.body], destination: { name: 'Note', params: { noteId: record.id } } };
+      return {
+        title: record.title,
+        details: [record.body],
+        destination: { name: 'Note', params: { noteId: record.id } },
+      };
     case 'health-items':
       return {
         title: record.name,
@@ -93,7 +113,12 @@ export function presentResult({ collection, record }: SearchResult, tables: Tabl
       return presentSchoolRecord(record.child_id, 'timetable', record.subject, time);
     }
     case 'grades':
-      return presentSchoolRecord(record.child_id, 'grades', `${record.subject}: ${record.value}`, record.note);
+      return presentSchoolRecord(
+        record.child_id,
+        'grades',
+        `${record.subject}: ${record.value}`,
+        record.note,
+      );
     case 'school-contacts':
       return presentSchoolRecord(record.child_id, 'contacts', record.name, record.description);
     case 'school-notes':

@@ -9,7 +9,9 @@ function buildNote(title: string, body = '') {
 }
 
 function findNoteIds(notes: RecordOf<'notes'>[], query: string): string[] {
-  return searchRecords(buildTables({ notes }), query).flatMap(({ results }) => results.map(({ record }) => record.id));
+  return searchRecords(buildTables({ notes }), query).flatMap(({ results }) =>
+    results.map(({ record }) => record.id),
+  );
 }
 
 test.each([
@@ -31,7 +33,11 @@ test('every word must match, in any field and order', () => {
 });
 
 test('a title match outranks a text match', () => {
-  const notes = [buildNote('Packing', 'swim things'), buildNote('Go swimming'), buildNote('Swim club')];
+  const notes = [
+    buildNote('Packing', 'swim things'),
+    buildNote('Go swimming'),
+    buildNote('Swim club'),
+  ];
 
   expect(findNoteIds(notes, 'swim')).toEqual(['Swim club', 'Go swimming', 'Packing']);
 });
@@ -41,7 +47,9 @@ test('a blank query finds nothing', () => {
 });
 
 test('a removed member is not found', () => {
-  const tables = buildTables({ members: [buildMember({ display_name: 'Rosa', status: 'removed' })] });
+  const tables = buildTables({
+    members: [buildMember({ display_name: 'Rosa', status: 'removed' })],
+  });
 
   expect(searchRecords(tables, 'rosa')).toEqual([]);
 });

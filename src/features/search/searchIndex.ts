@@ -1,4 +1,10 @@
-import { type AnyRecord, type CollectionName, getRecords, type RecordOf, type Tables } from '@/lib/sync/records';
+import {
+  type AnyRecord,
+  type CollectionName,
+  getRecords,
+  type RecordOf,
+  type Tables,
+} from '@/lib/sync/records';
 import { foldText } from '@/lib/text';
 
 /** Each searched collection's texts, its title first. Results appear in this order. */
@@ -57,7 +63,8 @@ function getEntry(collection: SearchedCollection, record: AnyRecord): IndexEntry
 
 function getEntries(tables: Tables, collection: SearchedCollection): IndexEntry[] {
   const records = getRecords(tables, collection);
-  const entries = entriesByRecords.get(records) ?? records.map((record) => getEntry(collection, record));
+  const entries =
+    entriesByRecords.get(records) ?? records.map((record) => getEntry(collection, record));
   entriesByRecords.set(records, entries);
   return entries;
 }
@@ -76,13 +83,18 @@ export function searchRecords(tables: Tables, query: string): ResultGroup[] {
   return COLLECTIONS.map((collection) => {
     const matches = phrase
       .split(' ')
-      .reduce((entries, word) => entries.filter(({ text }) => text.includes(word)), getEntries(tables, collection));
+      .reduce(
+        (entries, word) => entries.filter(({ text }) => text.includes(word)),
+        getEntries(tables, collection),
+      );
     const ranked = new Set([
       ...matches.filter(({ title }) => title.startsWith(phrase)).slice(0, MAX_GROUP_SIZE),
       ...matches.filter(({ title }) => title.includes(phrase)).slice(0, MAX_GROUP_SIZE),
       ...matches.slice(0, MAX_GROUP_SIZE),
     ]);
-    const results = [...ranked].slice(0, MAX_GROUP_SIZE).map(({ record }) => ({ collection, record }) as SearchResult);
+    const results = [...ranked]
+      .slice(0, MAX_GROUP_SIZE)
+      .map(({ record }) => ({ collection, record }) as SearchResult);
     return { collection, matchCount: matches.length, results };
   }).filter(({ matchCount }) => matchCount > 0);
 }
