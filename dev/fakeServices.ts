@@ -2,7 +2,7 @@ import { billingControls, fakeBilling } from './fakes/billing';
 import { fakeCrashReporter } from './fakes/crashReporter';
 import { FakeDatePicker } from './fakes/datePicker';
 import { deviceCalendarControls, fakeDeviceCalendar } from './fakes/deviceCalendar';
-import { fakeDocuments } from './fakes/documents';
+import { documentControls, fakeDocuments } from './fakes/documents';
 import { fakeImages } from './fakes/images';
 import { fakeLocation, locationControls } from './fakes/location';
 import { fakeMaps } from './fakes/maps';
@@ -16,6 +16,7 @@ import type { Services } from '@/platform/services';
 export const fakeControls = {
   billing: billingControls,
   deviceCalendar: deviceCalendarControls,
+  documents: documentControls,
   location: locationControls,
   network: networkControls,
   push: pushControls,

@@ -2,7 +2,7 @@ import which from 'which';
 
 /** Launch options for the installed Chromium: CHROMIUM_PATH, or the first one on PATH. */
 export function getChromiumOptions(): { executablePath: string; args: string[] } {
-  const candidates = ['chromium', 'chromium-browser', 'google-chrome'];
+  const candidates = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
   const executablePath =
     process.env.CHROMIUM_PATH ??
     candidates.map((name) => which.sync(name, { nothrow: true })).find(Boolean);

@@ -19,6 +19,13 @@ export class NetworkError extends Error {
   }
 }
 
+/** The phone is offline, so the request was certainly not sent. */
+export class OfflineError extends NetworkError {
+  constructor() {
+    super('The phone is offline');
+  }
+}
+
 export function hasErrorCode(error: unknown, code: string): error is ApiError {
   return error instanceof ApiError && error.body.code === code;
 }

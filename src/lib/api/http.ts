@@ -1,4 +1,4 @@
-import { ApiError, NetworkError } from './errors';
+import { ApiError, NetworkError, OfflineError } from './errors';
 
 import { i18n } from '@/i18n';
 import { getServices } from '@/platform/services';
@@ -15,7 +15,7 @@ export interface HttpRequest {
 }
 
 async function fetchText({ method, path, headers, body, timeoutMs }: HttpRequest) {
-  if (!useConnection.getState().isConnected) throw new NetworkError('The phone is offline');
+  if (!useConnection.getState().isConnected) throw new OfflineError();
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), timeoutMs ?? REQUEST_TIMEOUT_MS);
   try {

@@ -2,7 +2,7 @@ import { RetryLoop, type StepResult } from './RetryLoop';
 import { getNextUpload, type QueueEntry, type WriteQueue } from './WriteQueue';
 import type { Mutation, Upload } from './mutation';
 
-import { ApiError } from '@/lib/api/errors';
+import { ApiError, OfflineError } from '@/lib/api/errors';
 import type { Schemas } from '@/lib/api/types';
 
 // The server keeps an Idempotency-Key for 90 days; an older mutation could be applied twice.
@@ -62,10 +62,13 @@ export class QueueSender {
       return 'continue';
     }
 
+    const previousState = entry.progress.state;
     entry.progress.state = 'sending';
     try {
       await this.transport.sendMutation(mutation);
     } catch (error) {
+      // A write that never left the phone can still be withdrawn.
+      if (error instanceof OfflineError) entry.progress.state = previousState;
       const isGone = error instanceof ApiError && error.status === 404 && mutation.ignoresNotFound;
       if (!isGone) return this.handleFailure(entry, error);
     }
