@@ -6,12 +6,12 @@ from kombu.exceptions import OperationalError
 
 from dev.push import FakePushSender, sent_messages
 from porchlight.accounts.passwords import replace_password
-from porchlight.accounts.tokens import CLIENT_ID
 from porchlight.families.models import MemberStatus
 from porchlight.notifications import tasks
 from porchlight.notifications.delivery import DeadTokenError, RetryablePushError
 from porchlight.notifications.models import Device, Notification
 from porchlight.notifications.services import send_push
+from tests.accounts.support import refresh_tokens, revoke_tokens
 from tests.notifications.support import (
     create_list,
     notify_members,
@@ -87,8 +87,7 @@ def test_category_that_is_off_is_not_pushed(child_client, notify_child):
 
 def test_sign_out_ends_pushes_to_that_phone_only(demo, client, child_client, notify_child):
     register_device(FamilyClient(demo.child), "tablet-token")
-    token = child_client.tokens["refresh_token"]
-    client.post("/oauth/revoke", {"token": token, "client_id": CLIENT_ID})
+    revoke_tokens(client, child_client.tokens)
 
     notify_child()
 
@@ -96,9 +95,7 @@ def test_sign_out_ends_pushes_to_that_phone_only(demo, client, child_client, not
 
 
 def test_token_refresh_keeps_pushes(client, child_client, notify_child):
-    token = child_client.tokens["refresh_token"]
-    body = {"grant_type": "refresh_token", "refresh_token": token, "client_id": CLIENT_ID}
-    assert client.post("/oauth/token", body).status_code == 200
+    assert refresh_tokens(client, child_client.tokens).status_code == 200
 
     notify_child()
 

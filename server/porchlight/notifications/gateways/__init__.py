@@ -11,9 +11,9 @@ class GatewayPushSender:
 
     def __init__(self) -> None:
         self.senders: dict[str, PushSender] = {}
-        if settings.APNS_PRIVATE_KEY:
+        if settings.APNS_KEY_FILE:
             self.senders[DevicePlatform.IOS] = ApnsSender()
-        if settings.FCM_SERVICE_ACCOUNT:
+        if settings.FCM_KEY_FILE:
             self.senders[DevicePlatform.ANDROID] = FcmSender()
 
     def send_message(self, message: PushMessage) -> None:

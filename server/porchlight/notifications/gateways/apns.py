@@ -1,4 +1,5 @@
 import time
+from pathlib import Path
 
 import httpx
 import jwt
@@ -20,6 +21,7 @@ class ApnsSender:
     def __init__(self) -> None:
         # APNs speaks only HTTP/2.
         self.client = httpx.Client(http1=False, http2=True)
+        self.key = jwt.Key.load(Path(settings.APNS_KEY_FILE).read_text(), "ES256")
         self.provider_token = ""
         self.issued_at = 0
 
@@ -28,7 +30,7 @@ class ApnsSender:
             self.issued_at = int(time.time())
             self.provider_token = jwt.encode(
                 {"iss": settings.APNS_TEAM_ID, "iat": self.issued_at},
-                settings.APNS_PRIVATE_KEY,
+                self.key,
                 algorithm="ES256",
                 headers={"kid": settings.APNS_KEY_ID},
             )

@@ -1,11 +1,11 @@
 import json
-import time
+from pathlib import Path
 from typing import Any
 
 import httpx
-import jwt
 from django.conf import settings
 
+from porchlight.core.service_accounts import get_access_token
 from porchlight.notifications.delivery import (
     DeadTokenError,
     PushMessage,
@@ -15,9 +15,6 @@ from porchlight.notifications.delivery import (
 from porchlight.notifications.gateways.http import TIME_TO_LIVE_SECONDS, post_request
 
 SCOPE = "https://www.googleapis.com/auth/firebase.messaging"
-GRANT_TYPE = "urn:ietf:params:oauth:grant-type:jwt-bearer"
-ASSERTION_LIFETIME_SECONDS = 60 * 60
-RENEWAL_MARGIN_SECONDS = 5 * 60
 
 
 def is_token_dead(error: dict[str, Any]) -> bool:
@@ -29,35 +26,19 @@ def is_token_dead(error: dict[str, Any]) -> bool:
     return "UNREGISTERED" in error_codes or (error["status"] == "INVALID_ARGUMENT" and blames_token)
 
 
+def fetch_access_token() -> str:
+    try:
+        return get_access_token(key_file=settings.FCM_KEY_FILE, scope=SCOPE)
+    except httpx.HTTPError as error:
+        if isinstance(error, httpx.HTTPStatusError) and error.response.is_client_error:
+            raise PushRefusedError(f"Google refused FCM_KEY_FILE: {error.response.text}") from error
+        raise RetryablePushError(f"No FCM access token: {type(error).__name__}") from error
+
+
 class FcmSender:
     def __init__(self) -> None:
         self.client = httpx.Client()
-        self.account: dict[str, str] = settings.FCM_SERVICE_ACCOUNT
-        self.access_token = ""
-        self.renew_at = 0
-
-    def get_access_token(self) -> str:
-        now = int(time.time())
-        if now < self.renew_at:
-            return self.access_token
-        claims = {
-            "iss": self.account["client_email"],
-            "scope": SCOPE,
-            "aud": self.account["token_uri"],
-            "iat": now,
-            "exp": now + ASSERTION_LIFETIME_SECONDS,
-        }
-        assertion = jwt.encode(claims, self.account["private_key"], algorithm="RS256")
-        response = post_request(
-            self.client,
-            self.account["token_uri"],
-            data={"grant_type": GRANT_TYPE, "assertion": assertion},
-        )
-        if not response.is_success:
-            raise PushRefusedError(f"token_uri answered {response.status_code} {response.text}")
-        self.access_token = response.json()["access_token"]
-        self.renew_at = now + response.json()["expires_in"] - RENEWAL_MARGIN_SECONDS
-        return self.access_token
+        self.project_id = json.loads(Path(settings.FCM_KEY_FILE).read_text())["project_id"]
 
     def send_message(self, message: PushMessage) -> None:
         body = {
@@ -76,15 +57,12 @@ class FcmSender:
         }
         response = post_request(
             self.client,
-            f"{settings.FCM_URL}/v1/projects/{self.account['project_id']}/messages:send",
-            headers={"Authorization": f"Bearer {self.get_access_token()}"},
+            f"{settings.FCM_URL}/v1/projects/{self.project_id}/messages:send",
+            headers={"Authorization": f"Bearer {fetch_access_token()}"},
             json={"message": body},
         )
         if response.is_success:
             return
-        if response.status_code == httpx.codes.UNAUTHORIZED:
-            self.renew_at = 0
-            raise RetryablePushError("FCM refused the access token")
         error = response.json()["error"]
         if is_token_dead(error):
             raise DeadTokenError(error["status"])
