@@ -51,8 +51,10 @@ def add_demo_records(write: FamilyWrite, demo: DemoFamily) -> None:
     add_message(family, jonas, 24, "Running ten minutes late. Can someone start the rice?")
     add_message(family, lena, 22, "On it 🍚")
     add_message(family, amina, 21, "Thank you! Picking up Mateo from the pool now.")
-    add_message(family, lena, 6, "Bruno found a stick", image_key=add_demo_image(write, lena))
-    add_message(family, amina, 4, "That’s a whole tree 😄")
+    add_message(
+        family, lena, 6, "I drew our house in art class", image_key=add_demo_image(write, lena)
+    )
+    add_message(family, amina, 4, "That’s going on the fridge 😄")
     mark_read(family, amina, jonas, lena)
 
     parents = get_thread(demo, amina, jonas)
