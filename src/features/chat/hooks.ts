@@ -35,8 +35,9 @@ export function useMarkRead(threadId: string, isNewestVisible: boolean): void {
   );
   const sequence = useReplicaState(
     ({ tables }) =>
-      selectThreadMessages(tables, threadId).findLast(({ sender_id }) => sender_id !== memberId)
-        ?.sequence,
+      selectThreadMessages(tables, threadId)
+        .filter(({ sender_id }) => sender_id !== memberId)
+        .at(-1)?.sequence,
   );
   const isReading = isFocused && isForeground && isNewestVisible;
   useEffect(() => {
