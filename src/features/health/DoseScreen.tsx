@@ -40,7 +40,8 @@ export function DoseScreen({ route }: ScreenProps<'Dose'>) {
   if (!item) return <MissingRecordScreen />;
 
   return (
-    <Screen title={t('health.dose')} header={<Disclaimer />}>
+    <Screen title={t('health.dose')}>
+      <Disclaimer />
       {dose ? (
         <ItemSummary item={item}>
           <SummaryLine
@@ -136,7 +137,7 @@ function ReportRow({ dose, log }: { dose: Dose; log: DoseLog }) {
       trailingControl={
         (isParent(member) || log.marked_by_id === member.id) && (
           <IconButton
-            icon="arrow-undo-outline"
+            icon="trash-outline"
             variant="plain"
             label={`${t('health.unmark')}, ${title}`}
             onPress={() => unmarkDose(dose, log, timeZone)}

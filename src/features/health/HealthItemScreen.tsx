@@ -41,7 +41,6 @@ export function HealthItemScreen({ route }: ScreenProps<'HealthItem'>) {
     <Screen
       title={t(`health.${item.type}.name`)}
       isScrollable={!isMedication}
-      header={<Disclaimer />}
       actions={
         canEdit && (
           <IconButton
@@ -64,19 +63,22 @@ function RecordDetails({ item }: { item: HealthItem }) {
   const isUpcoming = date !== null && date >= today;
   const reminder = getReminderOptions(t).find(({ value }) => value === item.reminder_minutes);
   return (
-    <ItemSummary item={item}>
-      <SummaryLine
-        icon="calendar-outline"
-        text={date && formatDate(toLocalDate(date), isUpcoming ? 'long' : 'withYear')}
-      />
-      <SummaryLine
-        icon="time-outline"
-        text={date && time && formatFamilyTime({ date, time }, timeZone)}
-      />
-      {item.type === 'appointment' && isUpcoming && (
-        <SummaryLine icon="notifications-outline" text={reminder?.label ?? null} />
-      )}
-    </ItemSummary>
+    <>
+      <Disclaimer />
+      <ItemSummary item={item}>
+        <SummaryLine
+          icon="calendar-outline"
+          text={date && formatDate(toLocalDate(date), isUpcoming ? 'long' : 'withYear')}
+        />
+        <SummaryLine
+          icon="time-outline"
+          text={date && time && formatFamilyTime({ date, time }, timeZone)}
+        />
+        {item.type === 'appointment' && isUpcoming && (
+          <SummaryLine icon="notifications-outline" text={reminder?.label ?? null} />
+        )}
+      </ItemSummary>
+    </>
   );
 }
 
@@ -101,15 +103,15 @@ function MedicationHistory({ item }: { item: HealthItem }) {
 
   const header = (
     <>
+      <Disclaimer />
       <ItemSummary item={item}>
         <SummaryLine icon="time-outline" text={describeSchedule(item)} />
         <SummaryLine icon="calendar-outline" text={describeCourse(item, today)} />
         {latestLog && (
           <SummaryLine
             icon="checkmark-circle-outline"
-            text={t('health.lastDose', {
-              report: describeLog(latestLog, { item, members, timeZone, shownDate: today }),
-            })}
+            text={t('health.lastDose')}
+            detail={describeLog(latestLog, { item, members, timeZone, shownDate: today })}
           />
         )}
       </ItemSummary>

@@ -45,10 +45,10 @@ export function HealthRecordsScreen({ route }: ScreenProps<'HealthRecords'>) {
     <Screen
       title={t(`health.${type}.title`)}
       isScrollable={false}
-      header={<Disclaimer />}
       fab={canEdit && current.length + past.length > 0 && <Fab {...addAction} />}
     >
       <GroupedList
+        header={<Disclaimer />}
         sections={[
           { key: 'current', header: memberHeader, items: current },
           { key: 'past', header: pastHeader, items: past },

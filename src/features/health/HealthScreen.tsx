@@ -54,7 +54,8 @@ export function HealthScreen({ route }: ScreenProps<'Health'>) {
 
   if (!member) {
     return (
-      <Screen title={t('health.title')} header={<Disclaimer />}>
+      <Screen title={t('health.title')}>
+        <Disclaimer />
         <EmptyState
           icon="lock-closed-outline"
           color="health"
@@ -71,25 +72,23 @@ export function HealthScreen({ route }: ScreenProps<'Health'>) {
       title={t('health.title')}
       actions={isParent(viewer) && <AddItemButton member={member} />}
       header={
-        <>
-          {members.length > 1 && (
-            <ChipScroller>
-              {members.map((candidate) => (
-                <Chip
-                  key={candidate.id}
-                  label={candidate.display_name}
-                  emoji={candidate.emoji}
-                  color={getMemberAccent(candidate)}
-                  isSelected={candidate.id === member.id}
-                  onPress={() => navigation.navigate('Health', { memberId: candidate.id })}
-                />
-              ))}
-            </ChipScroller>
-          )}
-          <Disclaimer />
-        </>
+        members.length > 1 && (
+          <ChipScroller>
+            {members.map((candidate) => (
+              <Chip
+                key={candidate.id}
+                label={candidate.display_name}
+                emoji={candidate.emoji}
+                color={getMemberAccent(candidate)}
+                isSelected={candidate.id === member.id}
+                onPress={() => navigation.navigate('Health', { memberId: candidate.id })}
+              />
+            ))}
+          </ChipScroller>
+        )
       }
     >
+      <Disclaimer />
       <TodaysDoses memberId={member.id} />
       <SectionHeader title={t('health.records')} />
       <Card>

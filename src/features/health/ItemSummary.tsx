@@ -23,21 +23,34 @@ export function ItemSummary({ item, children }: { item: HealthItem; children?: R
           <PendingBadge recordId={item.id} />
         </View>
       </View>
-      {children}
       <SummaryLine icon="document-text-outline" text={item.details} />
+      {children}
     </Card>
   );
 }
 
 /** Renders nothing without text. */
-export function SummaryLine({ icon, text }: { icon: IconName; text: string | null }) {
+export function SummaryLine({
+  icon,
+  text,
+  detail,
+}: {
+  icon: IconName;
+  text: string | null;
+  detail?: string;
+}) {
   if (!text) return null;
   return (
     <View style={[styles.line, styles.topAligned]}>
       <Icon name={icon} />
-      <Text selectable style={styles.text}>
-        {text}
-      </Text>
+      <View style={styles.text}>
+        <Text selectable>{text}</Text>
+        {!!detail && (
+          <Text variant="detail" color="secondaryText">
+            {detail}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }

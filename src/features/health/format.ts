@@ -53,7 +53,7 @@ export function describeLog(
     log.marked_by_id === item.member_id ? 'health.takenBy' : 'health.givenBy',
     { name: members.get(log.marked_by_id)?.display_name, time: formatFamilyTime(clock, timeZone) },
   );
-  return joinDetails(sentence, clock.date !== shownDate && formatDay(clock.date, shownDate));
+  return joinDetails(clock.date !== shownDate && formatDay(clock.date, shownDate), sentence);
 }
 
 /** "Every day · 08:00, 20:00", or "As needed". */

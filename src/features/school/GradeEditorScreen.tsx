@@ -84,7 +84,7 @@ export function GradeEditorScreen({ route }: ScreenProps<'GradeEditor'>) {
           name="value"
           icon="ribbon-outline"
           label={t('school.grades.value')}
-          hint={t('school.grades.valueHint')}
+          placeholder={t('school.grades.valuePlaceholder')}
           autoCorrect={false}
         />
         <Row

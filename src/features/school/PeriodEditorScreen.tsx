@@ -2,22 +2,21 @@ import { useRef } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import * as z from 'zod/mini';
 
 import { SubjectChips } from './SubjectChips';
 import { useChildRecords, useSchoolClock } from './hooks';
 import { buildNewRecordFields, deleteSchoolRecord } from './mutations';
+import { getNewPeriodValues, getPeriodValues, periodSchema, type PeriodValues } from './periodForm';
 import {
   addMinutes,
   findSubjectRoom,
-  getDayPeriods,
-  getPeriodSlot,
   getTimeSlots,
   isSchoolDay,
   parseMinutes,
   suggestNextSlot,
+  type TimeSlot,
 } from './timetable';
-import { MAX_SUBJECT_LENGTH, type SchoolPeriod } from './types';
+import type { SchoolPeriod } from './types';
 import { useEditedRecord } from './useEditedRecord';
 
 import {
@@ -34,41 +33,10 @@ import {
   TextField,
   useZodForm,
 } from '@/components';
-import { i18n } from '@/i18n';
 import { formatClockTime, formatWeekday, getOrderedWeekdays } from '@/lib/dates';
 import type { ScreenParams, ScreenProps } from '@/lib/navigation';
-import { optionalText, requiredText } from '@/lib/validation';
 import { createRecord, updateRecord } from '@/store/mutations';
 import { showToast } from '@/store/toast';
-
-const MAX_ROOM_LENGTH = 40;
-
-const schema = z
-  .object({
-    subject: requiredText(MAX_SUBJECT_LENGTH),
-    room: optionalText(MAX_ROOM_LENGTH),
-    weekday: z.number(),
-    start_time: z.string(),
-    end_time: z.string(),
-  })
-  .check(
-    z.refine(({ start_time, end_time }) => start_time < end_time, {
-      path: ['end_time'],
-      error: () => i18n.t('school.timetable.endBeforeStart'),
-    }),
-  );
-
-type Values = z.infer<typeof schema>;
-
-/** A new lesson takes the chosen slot, or else the one after that day's last lesson. */
-function getNewValues(periods: readonly SchoolPeriod[], weekday: number, startTime?: string) {
-  const slots = getTimeSlots(periods);
-  const lastPeriod = getDayPeriods(periods, weekday).pop();
-  const slot =
-    slots.find(({ start_time }) => start_time === startTime) ??
-    suggestNextSlot(slots, lastPeriod && getPeriodSlot(lastPeriod));
-  return { subject: '', room: '', weekday, ...slot };
-}
 
 export function PeriodEditorScreen({ route }: ScreenProps<'PeriodEditor'>) {
   const { record, isAvailable } = useEditedRecord('school-periods', route.params);
@@ -82,15 +50,8 @@ function PeriodEditor(props: ScreenParams['PeriodEditor'] & { period?: SchoolPer
   const today = useSchoolClock().weekday;
   const defaultWeekday = props.weekday ?? (isSchoolDay(periods, today) ? today : 1);
   const form = useZodForm(
-    schema,
-    period
-      ? {
-          subject: period.subject,
-          room: period.room,
-          weekday: period.weekday,
-          ...getPeriodSlot(period),
-        }
-      : getNewValues(periods, defaultWeekday, props.startTime),
+    periodSchema,
+    period ? getPeriodValues(period) : getNewPeriodValues(periods, defaultWeekday, props.startTime),
   );
   const { control } = form;
   const { errors, isSubmitted } = useFormState({ control });
@@ -100,20 +61,33 @@ function PeriodEditor(props: ScreenParams['PeriodEditor'] & { period?: SchoolPer
   });
   const slots = getTimeSlots(periods);
   const isAddingNext = useRef(false);
+  const hasChosenTime = useRef(props.startTime !== undefined);
 
-  function setValues(values: Partial<Values>): void {
+  function setValues(values: Partial<PeriodValues>): void {
     for (const [name, value] of Object.entries(values)) {
-      form.setValue(name as keyof Values, value, { shouldDirty: true });
+      form.setValue(name as keyof PeriodValues, value, { shouldDirty: true });
     }
     if (isSubmitted) void form.trigger();
   }
 
-  function moveStart(start_time: string): void {
-    const duration = Math.max(parseMinutes(endTime) - parseMinutes(startTime), 1);
-    setValues({ start_time, end_time: addMinutes(start_time, duration) });
+  /** A new lesson moves to that day's next slot, unless the user has chosen its time. */
+  function selectWeekday(selected: number): void {
+    if (period || hasChosenTime.current) return setValues({ weekday: selected });
+    const { start_time, end_time } = getNewPeriodValues(periods, selected);
+    setValues({ weekday: selected, start_time, end_time });
   }
 
-  function savePeriod(values: Values): void {
+  function selectTimes(times: Partial<TimeSlot>): void {
+    hasChosenTime.current = true;
+    setValues(times);
+  }
+
+  function moveStart(start_time: string): void {
+    const duration = Math.max(parseMinutes(endTime) - parseMinutes(startTime), 1);
+    selectTimes({ start_time, end_time: addMinutes(start_time, duration) });
+  }
+
+  function savePeriod(values: PeriodValues): void {
     const times = { start_time: `${values.start_time}:00`, end_time: `${values.end_time}:00` };
     const fields = { ...values, ...times };
     const options = { label: values.subject };
@@ -124,10 +98,11 @@ function PeriodEditor(props: ScreenParams['PeriodEditor'] & { period?: SchoolPer
   async function saveAndAddNext(): Promise<void> {
     if (isAddingNext.current) return;
     isAddingNext.current = true;
-    let savedValues: Values | undefined;
+    let savedValues: PeriodValues | undefined;
     await form.handleSubmit((values) => void (savedValues = values))();
     if (savedValues) {
       savePeriod(savedValues);
+      hasChosenTime.current = false;
       showToast(t('school.timetable.added', { subject: savedValues.subject }));
       form.reset({ ...savedValues, subject: '', room: '', ...suggestNextSlot(slots, savedValues) });
     }
@@ -171,7 +146,7 @@ function PeriodEditor(props: ScreenParams['PeriodEditor'] & { period?: SchoolPer
                 label={formatWeekday(candidate, 'short')}
                 accessibilityLabel={formatWeekday(candidate, 'long')}
                 isSelected={candidate === weekday}
-                onPress={() => setValues({ weekday: candidate })}
+                onPress={() => selectWeekday(candidate)}
               />
             ))}
           </ChipGroup>
@@ -181,7 +156,7 @@ function PeriodEditor(props: ScreenParams['PeriodEditor'] & { period?: SchoolPer
                 key={slot.start_time}
                 label={formatClockTime(slot.start_time)}
                 isSelected={slot.start_time === startTime}
-                onPress={() => setValues(slot)}
+                onPress={() => selectTimes(slot)}
               />
             ))}
           </ChipScroller>
@@ -191,7 +166,7 @@ function PeriodEditor(props: ScreenParams['PeriodEditor'] & { period?: SchoolPer
           label={t('school.timetable.ends')}
           value={endTime}
           error={errors.end_time?.message}
-          onChange={(end_time) => setValues({ end_time })}
+          onChange={(end_time) => selectTimes({ end_time })}
         />
       </Card>
       {!period && (

@@ -95,6 +95,8 @@ function PeriodCell(props: {
   const styles = useStyles();
   const { tints } = useTheme();
   const params = { childId: period.child_id, recordId: period.id };
+  // A single long word is truncated, because wrapping would break it at an arbitrary letter.
+  const lineCount = period.subject.includes(' ') ? 3 : 1;
   return (
     <Touchable
       aria-label={`${period.subject}, ${label}`}
@@ -102,7 +104,7 @@ function PeriodCell(props: {
       onPress={() => openDestination({ name: 'PeriodEditor', params })}
       style={[styles.cell, { backgroundColor: tints[accent] }]}
     >
-      <Text variant="badge" color={accent} isCentered numberOfLines={2}>
+      <Text variant="badge" color={accent} isCentered numberOfLines={lineCount}>
         {period.subject}
       </Text>
     </Touchable>

@@ -39,7 +39,7 @@ export const health: Translation<typeof english> = {
   givenBy: 'Dato u {{time}} ({{name}})',
   takenBy: 'Uzeto u {{time}} ({{name}})',
   notRecorded: 'Nije upisano',
-  lastDose: 'Posljednja doza: {{report}}',
+  lastDose: 'Posljednja doza',
   recordNow: 'Upiši dozu sada',
   markQuestion: 'Označiti {{name}} kao uzeto?',
   earlyWarning: 'Ova doza je na redu tek u {{time}}.',

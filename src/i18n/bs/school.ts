@@ -42,7 +42,7 @@ export const school: Translation<typeof english> = {
     empty: 'Još nema ocjena',
     emptyMessage: 'Piši ih kako ih piše škola. Grupišu se po predmetu.',
     value: 'Ocjena',
-    valueHint: 'Kako piše škola: 5, B, 4,5 ili 87%',
+    valuePlaceholder: '5, B, 4,5 ili 87%',
     date: 'Datum',
     note: 'Bilješka',
     notePlaceholder: 'Test, sastav, prezentacija',

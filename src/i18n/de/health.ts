@@ -36,7 +36,7 @@ export const health: Translation<typeof english> = {
   givenBy: 'Von {{name}} um {{time}} gegeben',
   takenBy: 'Von {{name}} um {{time}} genommen',
   notRecorded: 'Nicht eingetragen',
-  lastDose: 'Letzte Dosis: {{report}}',
+  lastDose: 'Letzte Dosis',
   recordNow: 'Dosis jetzt eintragen',
   markQuestion: '{{name}} als genommen eintragen?',
   earlyWarning: 'Diese Dosis ist erst um {{time}} fällig.',

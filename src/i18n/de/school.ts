@@ -42,7 +42,7 @@ export const school: Translation<typeof english> = {
     empty: 'Noch keine Noten',
     emptyMessage: 'Schreib sie so, wie die Schule es tut. Sie werden nach Fach geordnet.',
     value: 'Note',
-    valueHint: 'So wie in der Schule: 2+, B, 4,5 oder 87 %',
+    valuePlaceholder: '2+, B, 4,5 oder 87 %',
     date: 'Datum',
     note: 'Notiz',
     notePlaceholder: 'Test, Aufsatz, Referat',

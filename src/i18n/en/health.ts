@@ -33,7 +33,7 @@ export const health = {
   givenBy: 'Given by {{name}} at {{time}}',
   takenBy: 'Taken by {{name}} at {{time}}',
   notRecorded: 'Not recorded',
-  lastDose: 'Last dose: {{report}}',
+  lastDose: 'Last dose',
   recordNow: 'Record a dose now',
   markQuestion: 'Mark {{name}} as taken?',
   earlyWarning: 'This dose isn’t due until {{time}}.',

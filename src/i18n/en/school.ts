@@ -38,7 +38,7 @@ export const school = {
     empty: 'No grades yet',
     emptyMessage: 'Write them the way the school does. They’re grouped by subject.',
     value: 'Grade',
-    valueHint: 'As the school writes it: 2+, B, 4.5 or 87%',
+    valuePlaceholder: '2+, B, 4.5 or 87%',
     date: 'Date',
     note: 'Note',
     notePlaceholder: 'Test, essay, presentation',

@@ -36,7 +36,7 @@ export const health: Translation<typeof english> = {
   givenBy: '{{name}} la dio a las {{time}}',
   takenBy: '{{name}} la tomó a las {{time}}',
   notRecorded: 'Sin registrar',
-  lastDose: 'Última dosis: {{report}}',
+  lastDose: 'Última dosis',
   recordNow: 'Registrar una dosis ahora',
   markQuestion: '¿Marcar la toma de {{name}}?',
   earlyWarning: 'Esta dosis no toca hasta las {{time}}.',

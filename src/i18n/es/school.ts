@@ -41,7 +41,7 @@ export const school: Translation<typeof english> = {
     empty: 'Aún no hay notas',
     emptyMessage: 'Escríbelas como lo hace el colegio. Se agrupan por asignatura.',
     value: 'Nota',
-    valueHint: 'Como en el colegio: 8, B, 7,5 o 87 %',
+    valuePlaceholder: '8, B, 7,5 o 87 %',
     date: 'Fecha',
     note: 'Comentario',
     notePlaceholder: 'Examen, redacción, exposición',
