@@ -103,25 +103,25 @@ test('a reminder’s Mark Taken does not record a dose that was given', async ()
 
 test('a reminder’s Mark Taken waits for a pull, but only until the timeout', async () => {
   const { replica } = await renderHealth(HEALTH);
+  const enqueue = jest.spyOn(replica, 'enqueue').mockImplementation();
   jest.spyOn(replica, 'pull').mockReturnValue(new Promise(() => undefined));
   jest
     .spyOn(useConnection, 'getState')
     .mockReturnValue({ isConnected: true, isServerReachable: true });
   await act(async () => openDestination(buildMarkTakenDestination('14:00')));
-  expect(getQueuedBodies(replica)).toEqual([]);
+  expect(enqueue).not.toHaveBeenCalled();
 
   await act(() => jest.advanceTimersByTimeAsync(PULL_TIMEOUT_MS));
 
-  expect(getQueuedBodies(replica)).toHaveLength(1);
+  expect(enqueue).toHaveBeenCalledTimes(1);
 });
 
 test('on Free, an empty sub-list other than allergies opens the Subscription screen', async () => {
   await renderHealth(HEALTH, {}, buildFamily({ tier: 'free' }));
-  const navigate = jest.spyOn(navigationRef, 'navigate').mockImplementation();
 
   await pressButton(/^Vaccinations/);
 
-  expect(navigate).toHaveBeenCalledWith({
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
     name: 'Subscription',
     params: { limit: 'health_records' },
   });
