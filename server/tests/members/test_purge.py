@@ -33,6 +33,14 @@ SHARED_COLUMNS = {
     "notes.Note.visible_to_ids",
     "chat.Thread.member_ids",
     "health.DoseLog.marked_by_id",
+    "tasks.Task.assignee_id",
+    "tasks.Task.created_by_id",
+    "tasks.Task.subject_id",
+    "rewards.PointTransaction.member_id",
+    "rewards.Redemption.decided_by_id",
+    "rewards.Redemption.member_id",
+    "safety.LocationRequest.requester_id",
+    "safety.SafetyAlert.answered_by_id",
 }
 
 
@@ -89,12 +97,12 @@ def test_purged_account_leaves_only_shared_records(filled_demo, run_purge, name)
 def test_purged_account_leaves_no_file(filled_demo, run_purge, settings):
     upload_image(FamilyClient(filled_demo.co_parent))
     images = StoredImage.objects.filter(uploader=filled_demo.co_parent)
-    keys = [str(key) for key in images.values_list("id", flat=True)]
+    keys = tuple(str(key) for key in images.values_list("id", flat=True))
     request_deletion(filled_demo, "co_parent")
 
     run_purge()
 
-    assert [path for path in list_stored_files(settings) if path.name.startswith((*keys,))] == []
+    assert [path for path in list_stored_files(settings) if path.name.startswith(keys)] == []
     assert find_columns_containing(*keys) == set()
 
 

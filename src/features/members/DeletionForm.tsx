@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import * as z from 'zod/mini';
 
 import {
@@ -15,16 +15,12 @@ import {
   useZodForm,
 } from '@/components';
 import { i18n } from '@/i18n';
+import { getServices } from '@/platform/services';
 import { reportRequestError } from '@/store/onlineAction';
 import { spacing } from '@/theme';
 
 /** The same word in every language. */
 const CONFIRMATION_WORD = 'DELETE';
-
-const STORE_SUBSCRIPTIONS_URL = Platform.select({
-  ios: 'https://apps.apple.com/account/subscriptions',
-  default: 'https://play.google.com/store/account/subscriptions',
-});
 
 const schema = z.object({
   confirmation: z.string().check(
@@ -75,7 +71,7 @@ export function DeletionForm(props: DeletionFormProps) {
           message={t('members.deletion.billing')}
           action={{
             label: t('members.deletion.manageSubscriptions'),
-            onPress: () => Linking.openURL(STORE_SUBSCRIPTIONS_URL).catch(reportRequestError),
+            onPress: () => getServices().billing.openManagement().catch(reportRequestError),
           }}
         />
       )}
