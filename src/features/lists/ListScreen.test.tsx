@@ -101,10 +101,11 @@ test('a fourth list on Free opens the Subscription screen, offline too', async (
     records: { lists: ['a', 'b', 'c'].map((id) => ({ ...list, id })) },
     destination: { name: 'Lists', params: undefined },
   });
-  const navigate = jest.spyOn(navigationRef, 'navigate').mockImplementation();
 
   await userEvent.press(screen.getByRole('button', { name: 'New list' }));
 
-  expect(navigate).toHaveBeenCalledWith({ name: 'Subscription', params: { limit: 'lists' } });
-  navigate.mockRestore();
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'Subscription',
+    params: { limit: 'lists' },
+  });
 });

@@ -1,0 +1,30 @@
+import { render, screen } from '@testing-library/react-native';
+import { registerRootComponent } from 'expo';
+
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  registerRootComponent: jest.fn(),
+  requireNativeModule: (name: string) =>
+    name === 'StoreBilling'
+      ? { addListener: jest.fn() }
+      : jest.requireActual('expo').requireNativeModule(name),
+}));
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  const expoConfig = { extra: { apiUrl: 'http://127.0.0.1' } };
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
+});
+// Neither package has a JavaScript fallback for its native views.
+jest.mock('react-native-maps', () => ({}));
+jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
+
+test('the production entry boots to Welcome with its real adapters', async () => {
+  jest.requireActual('../index');
+  const [[App]] = jest.mocked(registerRootComponent).mock.calls;
+
+  render(<App />);
+
+  expect(
+    await screen.findByRole('button', { name: 'Sign in' }, { timeout: 15_000 }),
+  ).toBeOnTheScreen();
+});
