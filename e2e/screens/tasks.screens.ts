@@ -14,6 +14,9 @@ test('tasks, as a parent', async ({ family, openPhone, capture, t }) => {
   await capture(page, 'tasks-approval');
   await tapButton(page, t('common.back'));
 
+  await page.getByRole('heading', { name: t('rewards.waitingForYou') }).hover();
+  await page.mouse.wheel(0, 380);
+  await capture(page, 'tasks-open-scrolled');
   await tapButton(page, 'Walk Bruno');
   await capture(page, 'tasks-detail');
   await tapButton(page, t('tasks.editTask'));

@@ -14,6 +14,7 @@ EVERY_DAY = [1, 2, 3, 4, 5, 6, 7]
 
 def add_demo_records(write: FamilyWrite, demo: DemoFamily) -> None:
     def add_routine(name: str, assignee: Member, titles: list[str], **fields: Any) -> Routine:
+        index = Routine.objects.filter(family=demo.family).count()
         return services.create_routine(
             write=write,
             actor=demo.parent,
@@ -21,7 +22,7 @@ def add_demo_records(write: FamilyWrite, demo: DemoFamily) -> None:
             assignee=assignee,
             weekdays=EVERY_DAY,
             steps=[{"id": str(uuid4()), "title": title} for title in titles],
-            created_at=demo.get_datetime(-10, 9),
+            created_at=demo.get_datetime(-10, 9, minute=index),
             **fields,
         )
 

@@ -8,7 +8,7 @@ import { REPEATS, type Task } from './types';
 import {
   Card,
   Chip,
-  ChipGroup,
+  ChipScroller,
   DateTimeButton,
   FieldGroup,
   Icon,
@@ -64,7 +64,7 @@ export function ScheduleFields({ form, members }: FieldsProps) {
     <>
       <Card>
         <FieldGroup label={t('tasks.dueDate')} error={fieldState.error?.message}>
-          <ChipGroup>
+          <ChipScroller>
             {dateChoices.map(({ label, value }) => (
               <Chip
                 key={label}
@@ -73,7 +73,7 @@ export function ScheduleFields({ form, members }: FieldsProps) {
                 onPress={() => date.onChange(value)}
               />
             ))}
-          </ChipGroup>
+          </ChipScroller>
         </FieldGroup>
         {date.value !== null && (
           <Row

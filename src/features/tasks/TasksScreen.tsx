@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { DoneTaskList } from './DoneTaskList';
 import { OpenTaskList } from './OpenTaskList';
@@ -14,7 +14,7 @@ import { canCreateTasks, isAssignable } from './permissions';
 import { getTasksAwaitingApproval } from './selectors';
 import type { TaskSection } from './types';
 
-import { Button, Fab, MemberSelector, Screen, Tabs } from '@/components';
+import { Button, Fab, IconButton, MemberSelector, Screen, Tabs } from '@/components';
 import { canEarnPoints, getPendingRedemptions } from '@/features/rewards/public';
 import { RoutineList, useOpenRoutineEditor } from '@/features/routines/public';
 import type { Member } from '@/lib/api/types';
@@ -22,6 +22,9 @@ import { openDestination, type TabParams } from '@/lib/navigation';
 import { isParent } from '@/lib/roles';
 import { useActiveMembers, useCurrentMember, useRecords } from '@/store/records';
 import { radius } from '@/theme';
+
+// Below this width, at the default text size, the Rewards button's word crowds out the title.
+const MIN_LABELLED_WIDTH = 360;
 
 type TasksTab = Pick<TabParams, 'Tasks'>;
 
@@ -99,16 +102,23 @@ function RewardsButton({ member }: { member: Member }) {
   const { t } = useTranslation();
   const title = t('rewards.title');
   const isChild = member.role === 'child';
-  const points = t('rewards.points', { count: member.points_balance ?? 0 });
+  const count = member.points_balance ?? 0;
+  const points = t('rewards.points', { count });
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_LABELLED_WIDTH;
+  const openRewards = () => openDestination({ name: 'Rewards', params: undefined });
+  if (isNarrow && !isChild) return <IconButton icon="gift" label={title} onPress={openRewards} />;
+
+  const balanceLabel = isNarrow ? String(count) : points;
   return (
     <Button
       isCompact
       variant="tinted"
       color="rewards"
       icon={isChild ? 'star' : 'gift'}
-      label={isChild ? points : title}
+      label={isChild ? balanceLabel : title}
       accessibilityLabel={isChild ? `${title}, ${points}` : title}
-      onPress={() => openDestination({ name: 'Rewards', params: undefined })}
+      onPress={openRewards}
       style={styles.rewardsButton}
     />
   );
