@@ -51,7 +51,8 @@ def apply_report(
         named_family_id = None
         fields = {name: getattr(stored, name) for name in fields}
 
-    family_id = find_existing_family(named_family_id, stored and stored.family_id, claimant_id)
+    stored_family_id = stored.family_id if stored else None
+    family_id = find_existing_family(named_family_id, stored_family_id, claimant_id)
     if family_id is None:
         return None
     if stored and stored.family_id != family_id:

@@ -34,6 +34,6 @@ class MediaKeysField(serializers.ListField):
 
     def run_child_validation(self, data: Any) -> list[UUID]:
         # Each key costs queries, so the length is checked first.
-        if len(data) > self.max_length:
+        if self.max_length and len(data) > self.max_length:
             self.fail("max_length", max_length=self.max_length)
         return list(dict.fromkeys(super().run_child_validation(data)))

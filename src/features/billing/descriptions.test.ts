@@ -1,8 +1,9 @@
+import { buildFamily } from '@dev/testing/records';
+
 import { describeLimit, describePlanStatus } from './descriptions';
 import type { Subscription } from './selectors';
 
 import { i18n } from '@/i18n';
-import { buildFamily } from '@dev/testing/records';
 
 test.each([
   ['free', 'members', /Free holds 5 members.* Premium makes it 10\./],

@@ -1,3 +1,5 @@
+import { billingControls } from '@dev/fakes/billing';
+import { buildFamily, buildMember } from '@dev/testing/records';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { buyProduct, recordLateTransaction, restorePurchases } from './purchases';
@@ -7,8 +9,6 @@ import { ApiError, NetworkError } from '@/lib/api/errors';
 import type { Member } from '@/lib/api/types';
 import { Replica } from '@/lib/sync/Replica';
 import { useSession } from '@/store/session';
-import { billingControls } from '@dev/fakes/billing';
-import { buildFamily, buildMember } from '@dev/testing/records';
 
 jest.mock('@/lib/api/client');
 

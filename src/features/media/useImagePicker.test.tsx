@@ -1,10 +1,10 @@
+import { fakeImages } from '@dev/fakes/images';
+import { SAMPLE_PICTURE } from '@dev/fakes/samplePicture';
+import { renderApp } from '@dev/testing/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import type { Images } from '@/platform/interfaces/images';
-import { fakeImages } from '@dev/fakes/images';
-import { SAMPLE_PICTURE } from '@dev/fakes/samplePicture';
-import { renderApp } from '@dev/testing/renderApp';
 
 async function openPicker(images: Partial<Images>): Promise<void> {
   await renderApp({

@@ -78,15 +78,15 @@ class AppStoreVerifier:
         report = self.verify_receipt(data["signedTransactionInfo"])
         renewal = decode_signed_payload(data["signedRenewalInfo"], self.root)
         status = NOTIFICATION_STATUSES[data["status"]]
-        grace_end = renewal.get("gracePeriodExpiresDate")
-        has_grace_end = status == SubscriptionStatus.GRACE_PERIOD and grace_end
+        is_in_grace = status == SubscriptionStatus.GRACE_PERIOD
+        grace_end = renewal.get("gracePeriodExpiresDate") if is_in_grace else None
         return replace(
             report,
             status=status,
             renewal_product_id=renewal["autoRenewProductId"]
             if renewal["autoRenewStatus"]
             else None,
-            expires_at=parse_timestamp(grace_end) if has_grace_end else report.expires_at,
+            expires_at=parse_timestamp(grace_end) if grace_end else report.expires_at,
             reported_at=parse_timestamp(notification["signedDate"]),
         )
 
