@@ -127,6 +127,9 @@ def split_series(
     # The editing phone may not have seen every exclusion yet.
     later_exclusions = [day for day in series.excluded_dates if day >= occurrence_date]
     fields["excluded_dates"] = sorted({*fields.get("excluded_dates", []), *later_exclusions})
+    if series.import_uid:
+        # Importing the same file again then replaces both parts of the series.
+        fields["import_uid"] = f"{series.import_uid}/from-{occurrence_date}"
     successor = write.create_record(Event, **fields)
     later_exceptions = series.exceptions.filter(original_date__gte=occurrence_date)
     update_exceptions(later_exceptions, series, successor, write=write)

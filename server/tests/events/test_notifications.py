@@ -1,15 +1,8 @@
 import pytest
-import time_machine
 
 from porchlight.notifications.models import Notification
 from tests.events.support import create_event, get_times
 from tests.support.clients import FamilyClient
-
-
-@pytest.fixture(autouse=True)
-def _travel_to_before_the_events():
-    with time_machine.travel("2027-03-01T12:00:00Z"):
-        yield
 
 
 def get_notified_names(type):

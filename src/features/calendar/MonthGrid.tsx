@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
   grid: { padding: spacing.sm },
   week: { flexDirection: 'row' },
   weekday: { flex: 1, paddingVertical: spacing.xs },
-  cell: { flex: 1, height: size.touchTarget, alignItems: 'center', gap: 3, paddingTop: 2 },
+  cell: { flex: 1, height: size.touchTarget, alignItems: 'center', gap: 1, paddingTop: 2 },
   band: { position: 'absolute', top: 2, left: 0, right: 0, height: DAY_NUMBER_SIZE },
   bandStart: {
     left: spacing.xs,

@@ -49,7 +49,8 @@ export function getScopes(event: CalendarEvent, date: string, rule?: RecurrenceR
 
 /** Where the edited rule puts the occurrence that was on otherDate. */
 function moveDate({ date, values: { rule, timing } }: OccurrenceEdit, otherDate: string): string {
-  const shiftDays = countDaysBetween(date, timing.start_date);
+  // A rule that names its weekdays does not follow the start date.
+  const shiftDays = rule.recurrence_weekdays.length ? 0 : countDaysBetween(date, timing.start_date);
   // Months differ in length, and in the weekday on which they start.
   const toleranceDays = rule.recurrence === 'monthly' || rule.recurrence === 'yearly' ? 7 : 0;
   const fromDate = addCalendarDays(otherDate, shiftDays - toleranceDays);
