@@ -12,8 +12,8 @@ import {
 import { getDate, getRows, postEvent } from './support/calendar';
 import { callAs, createFamily, expect, test as base } from './support/fixtures';
 
-// eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
 const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   family: async ({}, use) => use(await createFamily({ with_records: false })),
 });
 
