@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Modal, Snackbar } from 'react-native-paper';
 
@@ -46,6 +46,7 @@ function ToastView() {
 function ConfirmationDialog() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { height } = useWindowDimensions();
   const question = useConfirmation((state) => state.question);
   useEffect(() => {
     if (question) Keyboard.dismiss();
@@ -58,7 +59,12 @@ function ConfirmationDialog() {
       overlayAccessibilityLabel={t('common.close')}
       contentContainerStyle={styles.dialog}
     >
-      <View role="alertdialog" aria-label={question.title} style={styles.dialogContent}>
+      <ScrollView
+        role="alertdialog"
+        aria-label={question.title}
+        style={{ maxHeight: height * 0.8 }}
+        contentContainerStyle={styles.dialogContent}
+      >
         <Text role="heading" variant="title">
           {question.title}
         </Text>
@@ -74,7 +80,7 @@ function ConfirmationDialog() {
           label={question.cancelLabel ?? t('common.cancel')}
           onPress={() => question.answer(false)}
         />
-      </View>
+      </ScrollView>
     </Modal>
   );
 }
