@@ -14,7 +14,13 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     modulePathIgnorePatterns: ['<rootDir>/dev/dist'],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@dev/(.*)$': '<rootDir>/dev/$1' },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@dev/(.*)$': '<rootDir>/dev/$1',
+      // The source that Metro bundles. The compiled copy's gesture callbacks are not worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/dev/testing/mocks.ts'],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
     transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
