@@ -179,7 +179,7 @@ test('a parent allows a child to message a service worker', async ({ family, ope
     family,
     'parent',
     'POST',
-    `members/${family.members.service_worker.id}/permissions`,
+    `members/${family.members.service_worker.id}/set-permissions`,
     { chat_enabled: true },
   );
   const child = await openPhone(family, 'child');

@@ -29,8 +29,8 @@ export const notes: Translation<typeof english> = {
   photoLimit: 'Eine Notiz fasst bis zu {{max}} Fotos.',
   pinned: 'Angeheftet',
   pinToTop: 'Oben anheften',
-  pin: '{{title}} anheften',
-  unpin: '{{title}} lösen',
+  pin: 'Anheften: {{title}}',
+  unpin: 'Nicht mehr anheften: {{title}}',
   visibility: 'Wer sieht das?',
   visibilities: {
     private: 'Nur ich',
