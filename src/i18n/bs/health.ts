@@ -34,7 +34,7 @@ export const health: Translation<typeof english> = {
   asNeeded: 'Po potrebi',
   yourTime: '{{time}} kod tebe',
   dose: 'Doza',
-  markTaken: 'Uzeto',
+  markTaken: 'Označi',
   marked: 'Označeno: {{dose}}',
   givenBy: 'Dato u {{time}} ({{name}})',
   takenBy: 'Uzeto u {{time}} ({{name}})',

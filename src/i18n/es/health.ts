@@ -31,7 +31,7 @@ export const health: Translation<typeof english> = {
   asNeeded: 'Cuando haga falta',
   yourTime: '{{time}} en tu zona',
   dose: 'Dosis',
-  markTaken: 'Tomada',
+  markTaken: 'Marcar',
   marked: 'Marcada: {{dose}}',
   givenBy: '{{name}} la dio a las {{time}}',
   takenBy: '{{name}} la tomó a las {{time}}',
@@ -128,7 +128,7 @@ export const health: Translation<typeof english> = {
     dateUnknown: 'Fecha desconocida',
     allDay: 'Sin hora fija',
     time: 'Hora',
-    reminder: 'Recordatorio',
+    reminder: 'Aviso',
     timeZone: 'Las horas son de la zona horaria de tu familia, {{timeZone}}.',
   },
 };
