@@ -3,7 +3,7 @@ import { test } from '../support/screenshots';
 
 test('import and export', async ({ family, openPhone, capture, t }) => {
   const page = await openPhone(family, 'parent');
-  await openTile(page, t('settings.title'));
+  await openTile(page, t('more.settings'));
   await tapButton(page, t('settings.importCalendar'));
   await capture(page, 'transfer-import');
 

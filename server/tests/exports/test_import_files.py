@@ -24,6 +24,8 @@ CLEAN_FILE = build_calendar(build_event(START, title=TITLE.replace(",", "\\,")))
         pytest.param(CLEAN_FILE, id="clean"),
         pytest.param(b"\xef\xbb\xbf" + CLEAN_FILE, id="byte-order mark"),
         pytest.param(CLEAN_FILE.replace(b"\r\n", b"\n"), id="LF"),
+        pytest.param(CLEAN_FILE.replace(b"\r\n", b"\r"), id="CR"),
+        pytest.param(CLEAN_FILE.replace(b"\r\n", b"  \r\n"), id="trailing spaces"),
         pytest.param(CLEAN_FILE.replace(b"\xc4\x86", b"\xc4\r\n \x86"), id="fold in a character"),
         pytest.param(b"\r\n" + CLEAN_FILE.replace(b"\r\n", b"\r\n\r\n"), id="blank lines"),
     ],

@@ -22,7 +22,7 @@ MAX_FILE_BYTES = 10 * 1024 * 1024
 MAX_EVENT_COUNT = 10_000
 MAX_LINE_COUNT = 300_000
 MAX_EXPANSION_SECONDS = 10
-LINE_FOLD = re.compile(rb"\r?\n[ \t]")
+LINE_FOLD = re.compile(rb"\n[ \t]")
 
 
 @dataclass
@@ -42,7 +42,10 @@ def build_too_many_events_error() -> ApiError:
 
 
 def parse_calendars(content: bytes) -> list[Calendar]:
-    if len(content) > MAX_FILE_BYTES or content.count(b"\n") > MAX_LINE_COUNT:
+    if len(content) > MAX_FILE_BYTES:
+        raise build_too_large_error()
+    content = content.replace(b"\r\n", b"\n").replace(b"\r", b"\n")
+    if content.count(b"\n") > MAX_LINE_COUNT:
         raise build_too_large_error()
     if content.startswith(b"PK"):
         message = _("This is a ZIP file. Unpack it first, then choose the .ics file inside.")
@@ -63,11 +66,12 @@ def parse_calendars(content: bytes) -> list[Calendar]:
 
     message = _("This calendar file is damaged or incomplete. Export it again and retry.")
     damaged_error = ApiError(code="calendar_damaged", message=message)
-    if not text.rstrip().upper().endswith("END:VCALENDAR"):
+    text = "\n".join(line.rstrip() for line in text.strip().split("\n"))
+    if not text.upper().endswith("END:VCALENDAR"):
         raise damaged_error
     try:
         # Bytes, because from_ical takes a string without a line break for a path.
-        calendars = Calendar.from_ical(text.strip().encode(), multiple=True)
+        calendars = Calendar.from_ical(text.encode(), multiple=True)
     except (ValueError, KeyError, TypeError, AttributeError, OverflowError) as error:
         raise damaged_error from error
     finally:
