@@ -119,6 +119,19 @@ def test_purged_family_leaves_no_row_or_file(filled_demo, run_purge, settings):
     assert list_stored_files(settings) == set()
 
 
+def test_purged_family_leaves_no_export_file(
+    parent_client, run_purge, settings, django_capture_on_commit_callbacks
+):
+    with django_capture_on_commit_callbacks(execute=True):
+        parent_client.create_record("exports")
+    assert list_stored_files(settings)
+    parent_client.post("delete", CONFIRMATION)
+
+    run_purge()
+
+    assert list_stored_files(settings) == set()
+
+
 def test_purge_keeps_other_families_and_adults_accounts(demo, parent_client, run_purge):
     other_client = FamilyClient(create_family().parent)
     expected_records = other_client.get("sync").json()["records"]

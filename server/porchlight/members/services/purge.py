@@ -26,11 +26,15 @@ class Confirmation:
     body: str
 
 
-def purge_member(member: Member, *, write: FamilyWrite) -> None:
-    """Erase member's personal records. The row stays, without identity, for shared records."""
+def purge_personal_records(member: Member, *, write: FamilyWrite) -> None:
     for collection in get_collections().values():
         if collection.purge_member:
             collection.purge_member(write, member)
+
+
+def purge_member(member: Member, *, write: FamilyWrite) -> None:
+    """Erase member's personal records. The row stays, without identity, for shared records."""
+    purge_personal_records(member, write=write)
     purge_member_media(write, member)
     IdempotencyRecord.objects.filter(member=member).delete()
     with translation.override(write.family.owner_user.locale):
@@ -57,6 +61,10 @@ def purge_account(user: User) -> Confirmation | None:
 
 def purge_family(family: Family) -> Confirmation:
     owner = family.owner_user
+    # The cascade removes rows only. These hooks also delete a feature's own files, such as exports.
+    with lock_family(family.id) as write:
+        for member in write.family.members.all():
+            purge_personal_records(member, write=write)
     purge_family_media(family.id)
     family.delete()
     with translation.override(owner.locale):
