@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import {
   getField,
@@ -20,6 +20,11 @@ async function createFamilyWithTask(fields: object): Promise<TestFamily> {
   const task = { id: randomUUID(), title: 'Feed the fish', assignee_id: family.members.child.id };
   await callAs(family, 'parent', 'POST', 'tasks', { ...task, ...fields });
   return family;
+}
+
+/** By role, because Home shows the same task behind the Tasks tab. */
+function getTaskRow(page: Page): Locator {
+  return page.getByRole('button', { name: /^(Photo proof )?Feed the fish/ });
 }
 
 async function submitPhoto(child: Page): Promise<void> {
@@ -72,7 +77,7 @@ test('a photo is sent back, retaken and approved', async ({ openPhone }) => {
   await tapButton(parent, 'Send back');
   await getField(parent, 'What’s still missing?').fill('The small tank too');
   await tapButton(parent, 'Send back');
-  await expect(getText(child, 'Sent back: The small tank too')).toBeVisible();
+  await expect(getTaskRow(child)).toContainText('Sent back: The small tank too');
   await submitPhoto(child);
   await expectBalance(child, 0);
   await tapButton(parent, 'Approve');
@@ -85,14 +90,14 @@ test('a photo taken offline survives a restart', async ({ openPhone }) => {
   const child = await openTasks(await openPhone(family, 'child'));
   await setOffline(child, true);
   await submitPhoto(child);
-  await expect(getText(child, 'Waiting for approval')).toBeVisible();
+  await expect(getTaskRow(child)).toContainText('Waiting for approval');
 
   await restartApp(child);
   await openTasks(child);
   await setOffline(child, false);
 
   const parent = await openTasks(await openPhone(family, 'parent'));
-  await expect(getText(parent, 'Lena sent a photo')).toBeVisible();
+  await expect(getTaskRow(parent)).toContainText('Lena sent a photo');
 });
 
 test('a rotating chore passes to the next member', async ({ family, openPhone }) => {

@@ -12,7 +12,8 @@ test('tasks, as a parent', async ({ family, openPhone, capture, t }) => {
   await tapButton(page, t('common.close'));
   await page.getByRole('button', { name: /Tidy your room.*Lena/ }).click();
   await capture(page, 'tasks-approval');
-  await tapButton(page, t('common.back'));
+  // In German, "Send back" starts with the word for "Back".
+  await page.getByRole('button', { name: t('common.back'), exact: true }).click();
 
   await page.getByRole('heading', { name: t('rewards.waitingForYou') }).hover();
   await page.mouse.wheel(0, 380);
