@@ -80,7 +80,7 @@ export function DeletionForm(props: DeletionFormProps) {
           control={form.control}
           name="confirmation"
           label={t('members.deletion.confirmation')}
-          placeholder={CONFIRMATION_WORD}
+          icon="create-outline"
           hint={t('members.deletion.irreversible')}
           autoCapitalize="characters"
           autoComplete="off"
