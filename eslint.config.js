@@ -5,7 +5,7 @@ const HERMES_GAP = 'Hermes does not implement this.';
 const BUNDLE_SIZE = 'Import the single module: Metro bundles everything that an index exports.';
 
 function restrictImports(...groups) {
-  const paths = ['date-fns', 'date-fns/locale', '@expo/vector-icons', '@expo-google-fonts/rubik'];
+  const paths = ['date-fns', 'date-fns/locale', '@expo-google-fonts/rubik'];
   return {
     'no-restricted-imports': [
       'error',

@@ -1,7 +1,7 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { Rubik_400Regular } from '@expo-google-fonts/rubik/400Regular';
 import { Rubik_500Medium } from '@expo-google-fonts/rubik/500Medium';
 import { Rubik_600SemiBold } from '@expo-google-fonts/rubik/600SemiBold';
+import { Ionicons } from '@react-native-vector-icons/ionicons';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { type ComponentProps, type ReactNode, useMemo } from 'react';
@@ -14,7 +14,12 @@ import { darkTheme, lightTheme, ThemeContext } from '.';
 
 import { usePreferences } from '@/store/preferences';
 
-const FONTS = { Rubik_400Regular, Rubik_500Medium, Rubik_600SemiBold, ...Ionicons.font };
+const FONTS = {
+  Rubik_400Regular,
+  Rubik_500Medium,
+  Rubik_600SemiBold,
+  Ionicons: require('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf'),
+};
 const PAPER_SETTINGS = {
   icon: (props: object) => <Ionicons {...(props as ComponentProps<typeof Ionicons>)} />,
 };
