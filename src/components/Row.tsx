@@ -34,6 +34,18 @@ export interface RowProps {
 export function Row(props: RowProps) {
   const { title, detail, value, isDone, recordId, leadingControl, trailingControl, onPress } =
     props;
+  // On the title's line, a value that does not fit drops below it instead of squeezing it.
+  const isSingleLine = !detail && !props.children;
+  const valueText = !!value && (
+    <Text
+      variant="detail"
+      color="secondaryText"
+      numberOfLines={2}
+      style={isSingleLine ? styles.inlineValue : styles.value}
+    >
+      {value}
+    </Text>
+  );
   const content = (
     <>
       {props.leading}
@@ -48,6 +60,7 @@ export function Row(props: RowProps) {
             {title}
           </Text>
           {recordId && <PendingBadge recordId={recordId} />}
+          {isSingleLine && valueText}
         </View>
         {!!detail && (
           <Text variant="detail" color={props.detailColor ?? 'secondaryText'} numberOfLines={3}>
@@ -56,11 +69,7 @@ export function Row(props: RowProps) {
         )}
         {props.children}
       </View>
-      {!!value && (
-        <Text variant="detail" color="secondaryText" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!isSingleLine && valueText}
       {props.trailing}
       {props.hasChevron && <Icon name="chevron-forward" size={18} />}
     </>
@@ -99,11 +108,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  title: { flexShrink: 1, maxWidth: '100%' },
+  title: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
   done: { textDecorationLine: 'line-through' },
+  inlineValue: { maxWidth: '100%' },
   value: { maxWidth: '45%', textAlign: 'right' },
   trailingControl: { maxWidth: '45%', paddingRight: spacing.md, marginLeft: -spacing.sm },
 });
