@@ -14,6 +14,7 @@ from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from porchlight.accounts.authentication import get_request_user
 from porchlight.core.errors import NotFoundError
 from porchlight.core.parsers import OrjsonParser
 from porchlight.core.rate_limits import RateLimit
@@ -58,7 +59,7 @@ class CalendarImportView(FamilyView):
         else:
             with lock_family(family_id) as write:
                 # Reading the file takes long enough for the member's role to change.
-                actor = get_acting_member(user_id=request.user.pk, family_id=family_id)
+                actor = get_acting_member(user_id=get_request_user(request).id, family_id=family_id)
                 require_role(actor, *AUTHOR_ROLES)
                 plan = plan_import(calendar, actor=actor, options=options)
                 apply_import(plan, write=write)
