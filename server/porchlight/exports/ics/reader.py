@@ -22,6 +22,8 @@ MAX_FILE_BYTES = 10 * 1024 * 1024
 MAX_EVENT_COUNT = 10_000
 MAX_LINE_COUNT = 300_000
 MAX_EXPANSION_SECONDS = 10
+# Parsing is half of an import's time, and these frequent properties are never read.
+UNUSED_PROPERTIES = ("ATTENDEE", "CREATED", "DTSTAMP", "LAST-MODIFIED", "ORGANIZER", "TRANSP")
 LINE_FOLD = re.compile(rb"\n[ \t]")
 
 
@@ -66,7 +68,8 @@ def parse_calendars(content: bytes) -> list[Calendar]:
 
     message = _("This calendar file is damaged or incomplete. Export it again and retry.")
     damaged_error = ApiError(code="calendar_damaged", message=message)
-    text = "\n".join(line.rstrip() for line in text.strip().split("\n"))
+    lines = text.strip().split("\n")
+    text = "\n".join(line.rstrip() for line in lines if not line.startswith(UNUSED_PROPERTIES))
     if not text.upper().endswith("END:VCALENDAR"):
         raise damaged_error
     try:
