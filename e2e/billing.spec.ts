@@ -182,3 +182,20 @@ test('prices load on Retry after the store was unavailable', async ({ openPhone 
 
   await expect(getText(page, '€29.99')).toBeVisible();
 });
+
+test('acceptance 2: a Free family with 5 members gets Subscription, and no code', async ({
+  openPhone,
+}) => {
+  const family = await createFreeFamily();
+  for (const name of ['adult', 'observer', 'service_worker'] as const) {
+    await callAs(family, 'parent', 'DELETE', `members/${family.members[name].id}`);
+  }
+  const page = await openPhone(family, 'parent');
+  await openTile(page, 'Members');
+
+  await tapButton(page, 'Add a member');
+  await tapButton(page, 'Invite a member');
+
+  await expect(getText(page, 'Free holds 5 members')).toBeVisible();
+  expect((await callAs(family, 'parent', 'GET', 'invites')).results).toEqual([]);
+});
