@@ -181,3 +181,9 @@ export function findNearestOccurrenceDate(event: CalendarEvent, date: string): s
     getOccurrenceDates(event, { fromDate: firstDate, toDate: date }).pop()
   );
 }
+
+/** False for a series whose occurrences were all deleted or replaced one by one. */
+export function hasOccurrences(event: CalendarEvent): boolean {
+  if (event.excluded_dates.length === 0) return true;
+  return findNearestOccurrenceDate(event, getFirstSpan(event).startDate) !== undefined;
+}

@@ -1,3 +1,4 @@
+import { buildEvent } from '@dev/testing/events';
 import { buildMember, buildTables } from '@dev/testing/records';
 
 import { searchRecords } from './searchIndex';
@@ -52,4 +53,14 @@ test('a removed member is not found', () => {
   });
 
   expect(searchRecords(tables, 'rosa')).toEqual([]);
+});
+
+test.each([
+  [['2027-03-03'], 1],
+  [['2027-03-03', '2027-03-10'], 0],
+])('a series of two weeks without %j is found %i times', (excluded_dates, expectedCount) => {
+  const rule = { recurrence: 'weekly', recurrence_end_date: '2027-03-10' } as const;
+  const tables = buildTables({ events: [buildEvent({ ...rule, excluded_dates })] });
+
+  expect(searchRecords(tables, 'swimming')).toHaveLength(expectedCount);
 });

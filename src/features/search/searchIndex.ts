@@ -1,3 +1,4 @@
+import { hasOccurrences } from '@/features/calendar/recurrence';
 import {
   type AnyRecord,
   type CollectionName,
@@ -10,7 +11,7 @@ import { foldText } from '@/lib/text';
 /** Each searched collection's texts, its title first. Results appear in this order. */
 const TEXTS = {
   members: (member) => (member.status === 'active' ? [member.display_name] : []),
-  events: (event) => [event.title, event.location, event.notes],
+  events: (event) => (hasOccurrences(event) ? [event.title, event.location, event.notes] : []),
   tasks: (task) => [task.title, task.notes],
   routines: (routine) => [routine.name, ...routine.steps.map(({ title }) => title)],
   rewards: (reward) => [reward.name],
