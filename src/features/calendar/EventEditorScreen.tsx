@@ -12,7 +12,7 @@ import { applyValues, buildNewEvent, getEventValues } from './eventValues';
 import { createEvent, editEvent } from './mutations';
 import { canEditEvent } from './permissions';
 import { getFirstSpan } from './recurrence';
-import { getEventChanges, getScopes } from './seriesEdits';
+import { getEventChanges, getEditScopes } from './seriesEdits';
 import type { CalendarEvent } from './types';
 import { useScopeQuestion } from './useScopeQuestion';
 
@@ -68,7 +68,7 @@ function EventEditor({
     }
     const edit = { event, date, values };
     if (Object.keys(getEventChanges(edit)).length === 0) return event;
-    const scope = await askScope(getScopes(event, date, values.rule));
+    const scope = await askScope(getEditScopes(edit));
     return scope && editEvent(edit, scope);
   }
 

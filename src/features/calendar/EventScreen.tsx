@@ -12,7 +12,7 @@ import { formatOtherZoneTimes } from './otherZones';
 import { canEditEvent } from './permissions';
 import { findNearestOccurrenceDate } from './recurrence';
 import { findCurrentEvent } from './selectors';
-import { getScopes } from './seriesEdits';
+import { getDeleteScopes } from './seriesEdits';
 import type { CalendarEvent } from './types';
 import { useScopeQuestion } from './useScopeQuestion';
 
@@ -55,7 +55,7 @@ function EventDetail({ event, date }: { event: CalendarEvent; date: string }) {
   const author = members.get(event.created_by_id);
 
   async function handleDelete(): Promise<void> {
-    const scope = await askScope(getScopes(event, date));
+    const scope = await askScope(getDeleteScopes(event, date));
     if (!scope) return;
     navigation.goBack();
     deleteEvent(event, date, scope);

@@ -9,7 +9,7 @@ import {
   moveStart,
 } from './eventValues';
 import { getOccurrenceDates } from './recurrence';
-import { buildException, buildSuccessor, getEventChanges, getScopes } from './seriesEdits';
+import { buildException, buildSuccessor, getEventChanges, getEditScopes } from './seriesEdits';
 import type { CalendarEvent } from './types';
 
 const weekly = buildEvent({ recurrence: 'weekly' });
@@ -100,7 +100,44 @@ test.each([
 ])('the scopes for %s', (_, date, interval, expectedScopes) => {
   const rule = { ...getEventValues(weekly, date).rule, recurrence_interval: interval };
 
-  expect(getScopes(weekly, date, rule)).toEqual(expectedScopes);
+  expect(getEditScopes(buildEdit(weekly, date, { rule }))).toEqual(expectedScopes);
+});
+
+describe('a series on Wednesdays and Fridays', () => {
+  const event = buildEvent({ recurrence: 'weekly', recurrence_weekdays: [3, 5] });
+
+  test.each([
+    ['another weekday', '2027-03-10', '2027-03-11', ['this']],
+    ['one of its weekdays', '2027-03-10', '2027-03-17', ['this', 'following']],
+    ['a later first date', '2027-03-03', '2027-03-12', ['this', 'all']],
+    ['another time', '2027-03-10', '2027-03-10', ['this', 'following', 'all']],
+  ])('the scopes for a move to %s', (_, date, newDate, expectedScopes) => {
+    expect(getEditScopes(buildMove(event, date, newDate, '18:00'))).toEqual(expectedScopes);
+  });
+
+  test('keeps its dates when all occurrences get a new time', () => {
+    const changes = getEventChanges(buildMove(event, '2027-03-12', '2027-03-12', '18:00'));
+
+    expect(changes).toMatchObject({
+      start_at: '2027-03-03T17:00:00.000Z',
+      recurrence_weekdays: [3, 5],
+    });
+  });
+
+  test('keeps both weekdays when its first date moves', () => {
+    const changes = getEventChanges(buildMove(event, '2027-03-03', '2027-03-12'));
+
+    expect(listDates({ ...event, ...changes }, '2027-03-17')).toEqual(['2027-03-12', '2027-03-17']);
+  });
+
+  test('moves to new weekdays from its first week on', () => {
+    const edit = buildMove(event, '2027-03-10', '2027-03-11');
+    edit.values.rule = { ...edit.values.rule, recurrence_weekdays: [4, 5] };
+
+    const changes = getEventChanges(edit);
+
+    expect(listDates({ ...event, ...changes }, '2027-03-07')).toEqual(['2027-03-04', '2027-03-05']);
+  });
 });
 
 describe('validation', () => {

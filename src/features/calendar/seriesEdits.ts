@@ -10,7 +10,7 @@ import {
 import { getFirstSpan, getNextRuleDate } from './recurrence';
 import { type CalendarEvent, NO_RECURRENCE, type RecurrenceRule, type Scope } from './types';
 
-import { addCalendarDays, countDaysBetween } from '@/lib/calendarDates';
+import { addCalendarDays, countDaysBetween, getIsoWeekday } from '@/lib/calendarDates';
 
 /** The editor's result for the occurrence of event on date. */
 export interface OccurrenceEdit {
@@ -34,17 +34,24 @@ function getChosenParts(rule: RecurrenceRule): unknown[] {
   ];
 }
 
-/** The scopes to offer. A changed rule cannot apply to one occurrence. */
-export function getScopes(event: CalendarEvent, date: string, rule?: RecurrenceRule): Scope[] {
+/** The scopes to offer for deleting the occurrence of event on date. */
+export function getDeleteScopes(event: CalendarEvent, date: string): Scope[] {
   if (event.recurrence === 'none') return ['all'];
+  return date === getFirstSpan(event).startDate ? ['this', 'all'] : ['this', 'following', 'all'];
+}
+
+/** The scopes in which the whole of edit takes effect. */
+export function getEditScopes({ event, date, values: { rule, timing } }: OccurrenceEdit): Scope[] {
+  const scopes = getDeleteScopes(event, date);
   const originalRule = getEventValues(event, date).rule;
-  const keepsRule = !rule || isEqual(getChosenParts(rule), getChosenParts(originalRule));
-  const isFirst = date === getFirstSpan(event).startDate;
-  return [
-    ...(keepsRule ? (['this'] as const) : []),
-    ...(isFirst ? [] : (['following'] as const)),
-    'all',
-  ];
+  // A changed rule cannot apply to one occurrence.
+  if (!isEqual(getChosenParts(rule), getChosenParts(originalRule))) {
+    return scopes.filter((scope) => scope !== 'this');
+  }
+  if (rule.recurrence_weekdays.length === 0 || timing.start_date === date) return scopes;
+  // A rule that names its weekdays cannot follow a move. It can only restart on one of them.
+  if (!rule.recurrence_weekdays.includes(getIsoWeekday(timing.start_date))) return ['this'];
+  return ['this', scopes.includes('following') ? 'following' : 'all'];
 }
 
 /** Where the edited rule puts the occurrence that was on otherDate. */
