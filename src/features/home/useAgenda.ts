@@ -4,7 +4,7 @@ import { type Occurrence, useDayOccurrences } from '@/features/calendar/public';
 import { useNextDose } from '@/features/health/public';
 import { getPendingRedemptions, type Redemption } from '@/features/rewards/public';
 import { getTodaysRoutines, type Routine, useFamilyToday } from '@/features/routines/public';
-import { getDueTasks, getTasksAwaitingApproval, type Task } from '@/features/tasks/public';
+import { getOpenTasks, getTasksAwaitingApproval, type Task } from '@/features/tasks/public';
 import { getLocalWallClock } from '@/lib/calendarDates';
 import { isParent } from '@/lib/roles';
 import { useNow } from '@/lib/useNow';
@@ -39,7 +39,7 @@ export function useAgenda(): Agenda {
     canApprove ? undefined : member.id,
   );
   const tasks = useMemo(
-    () => getDueTasks(allTasks, member.id, now, timeZone),
+    () => getOpenTasks(allTasks, member.id, now, timeZone),
     [allTasks, member.id, now, timeZone],
   );
   const submittedTasks = canApprove ? getTasksAwaitingApproval(allTasks) : [];

@@ -1,7 +1,7 @@
 import { buildTask } from '@dev/testing/points';
 
 import { describeTask, isOverdue } from './descriptions';
-import { getDueTasks, getTasksAwaitingApproval, groupOpenTasks } from './selectors';
+import { getOpenTasks, getTasksAwaitingApproval, groupOpenTasks } from './selectors';
 import type { Task } from './types';
 
 import { i18n } from '@/i18n';
@@ -27,7 +27,7 @@ test.each([
   expect(groups.find(({ items }) => items.length > 0)?.key).toBe(expectedKey);
 });
 
-test('a member’s due tasks are the overdue, today’s and the undated ones, in that order', () => {
+test('a member’s open tasks are the overdue, today’s, undated and upcoming ones, in order', () => {
   const assignee_id = 'child';
   const tasks = [
     buildTask({ assignee_id, title: 'Undated' }),
@@ -38,9 +38,15 @@ test('a member’s due tasks are the overdue, today’s and the undated ones, in
     buildTask({ assignee_id: 'sibling', title: 'A sibling’s' }),
   ];
 
-  const dueTasks = getDueTasks(tasks, assignee_id, now, timeZone);
+  const openTasks = getOpenTasks(tasks, assignee_id, now, timeZone);
 
-  expect(getTitles(dueTasks)).toEqual(['Overdue', 'Today', 'Undated']);
+  expect(getTitles(openTasks)).toEqual(['Overdue', 'Today', 'Undated', 'Tomorrow']);
+});
+
+test('a member’s open tasks omit a repetition that is not available yet', () => {
+  const task = buildTask({ assignee_id: 'child', repeat: 'daily', available_on: '2027-01-13' });
+
+  expect(getOpenTasks([task], 'child', now, timeZone)).toEqual([]);
 });
 
 test('tasks await approval oldest first', () => {

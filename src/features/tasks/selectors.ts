@@ -63,16 +63,24 @@ export function groupOpenTasks(
   return DUE_GROUPS.map((key) => ({ key, items: groups[key] }));
 }
 
-/** The member's open tasks that are due by today in timeZone, and then the undated ones. */
-export function getDueTasks(
+const AGENDA_GROUPS: DueGroup[] = ['today', 'undated', 'week', 'later'];
+
+/**
+ * The member's open tasks: those due by today in timeZone, the undated ones, and then the upcoming
+ * ones. A finished task's next repetition is left out until its available_on date.
+ */
+export function getOpenTasks(
   tasks: readonly Task[],
   memberId: string,
   now: Date,
   timeZone: string,
 ): Task[] {
-  return groupOpenTasks(filterByAssignee(tasks, memberId), now, timeZone)
-    .filter(({ key }) => key === 'today' || key === 'undated')
-    .flatMap(({ items }) => items);
+  const today = getWallClock(now, timeZone).date;
+  const availableTasks = filterByAssignee(tasks, memberId).filter(
+    ({ available_on }) => available_on === null || available_on <= today,
+  );
+  const groups = groupOpenTasks(availableTasks, now, timeZone);
+  return AGENDA_GROUPS.flatMap((key) => groups.find((group) => group.key === key)?.items ?? []);
 }
 
 /** Oldest first. */
