@@ -14,6 +14,7 @@ const mateo = buildMember({ id: 'mateo', role: 'child', display_name: 'Mateo', u
 const jonas = buildMember({ id: 'jonas', role: 'co_parent', display_name: 'Jonas' });
 const item = buildHealthItem({ schedule_times: ['08:00:00', '14:00:00', '20:00:00'] });
 const morningLog = buildDoseLog(item, '2027-01-12 08:00', { taken_at: '2027-01-12T07:02:00Z' });
+const HOME: Destination = { name: 'Tabs', params: { screen: 'Home' } };
 const HEALTH: Destination = { name: 'Health', params: { memberId: 'mateo' } };
 
 function buildMarkTakenDestination(time: string): Destination {
@@ -74,6 +75,16 @@ test('a second tap on Mark Taken asks before it marks the evening dose', async (
 
   expect(await screen.findByText('This dose isn’t due until 20:00.')).toBeOnTheScreen();
   expect(getQueuedBodies(replica)).toMatchObject([{ scheduled_time: '14:00:00' }]);
+});
+
+test('Mark Taken on Home asks before it records a dose hours early', async () => {
+  const doseLogs = [morningLog, buildDoseLog(item, '2027-01-12 14:00')];
+  const { replica } = await renderHealth(HOME, { 'dose-logs': doseLogs });
+
+  await pressButton('Mark Taken, Amoxicillin, 20:00');
+
+  expect(await screen.findByText('This dose isn’t due until 20:00.')).toBeOnTheScreen();
+  expect(getQueuedBodies(replica)).toEqual([]);
 });
 
 test('an as-needed dose asks first when one was already given that day', async () => {

@@ -1,0 +1,37 @@
+import { buildFamily, buildMember } from '@dev/testing/records';
+import { renderApp } from '@dev/testing/renderApp';
+import { screen, userEvent } from '@testing-library/react-native';
+
+import * as apiClient from '@/lib/api/client';
+import { type Destination, navigationRef } from '@/lib/navigation';
+
+/** Opens destination as a parent of a Free family with five members. */
+async function renderFullFamily(destination: Destination): Promise<void> {
+  const members = Array.from({ length: 4 }, () => buildMember({ role: 'child' }));
+  await renderApp({ family: buildFamily({ tier: 'free' }), records: { members }, destination });
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('acceptance 2: inviting a sixth member on Free opens Subscription', async () => {
+  await renderFullFamily({ name: 'Members', params: undefined });
+
+  await userEvent.press(screen.getByRole('button', { name: 'Add a member' }));
+  await userEvent.press(await screen.findByText('Invite a member'));
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'Subscription',
+    params: { limit: 'members' },
+  });
+});
+
+test('acceptance 2: no code is requested for a sixth member on Free', async () => {
+  await renderFullFamily({ name: 'Invite', params: undefined });
+  const callApi = jest.spyOn(apiClient, 'callApi');
+
+  await userEvent.press(screen.getByText('Observer'));
+  await userEvent.press(screen.getByRole('button', { name: 'Create invite' }));
+
+  expect(navigationRef.getCurrentRoute()?.name).toBe('Subscription');
+  expect(callApi.mock.calls.filter(([method]) => method === 'post')).toEqual([]);
+});
