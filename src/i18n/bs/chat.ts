@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const chat: Translation<typeof english> = {
   title: 'Chat',
   familyThread: 'Porodica',
-  directThreads: 'Privatne poruke',
+  directThreads: 'Direktne poruke',
   startThread: 'Započni razgovor',
   you: 'Ti',
   photo: 'Fotografija',

@@ -31,7 +31,7 @@ export const common: Translation<typeof english> = {
   tooLong: 'Najviše {{maxLength}} znakova.',
   integerRange: 'Unesi cijeli broj od {{min}} do {{max}}.',
   loadFailed: 'Učitavanje nije uspjelo',
-  needsConnection: 'Za ovo treba internet. Provjeri vezu i pokušaj ponovo.',
+  needsConnection: 'Za ovo je potreban internet. Provjeri vezu i pokušaj ponovo.',
   serverError: 'Porchlight je naišao na problem. Pokušaj ponovo za trenutak.',
   unknownError: 'Nije uspjelo. Pokušaj ponovo.',
   signInAgain: 'Prijavi se ponovo. Neposlane izmjene su sačuvane.',
@@ -40,5 +40,5 @@ export const common: Translation<typeof english> = {
   missingMessage: 'Izbrisano je ili nije podijeljeno s tobom.',
   crashTitle: 'Nešto nije u redu',
   crashMessage: 'Sve što je sačuvano sigurno je na ovom telefonu.',
-  crashAction: 'Nazad na početnu',
+  crashAction: 'Nazad na Početnu',
 };

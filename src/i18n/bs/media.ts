@@ -8,10 +8,10 @@ export const media: Translation<typeof english> = {
   useLastPhoto: 'Koristi fotografiju od maloprije',
   cameraDeniedTitle: 'Kamera je isključena',
   cameraDeniedMessage:
-    'Dozvoli Porchlightu kameru u postavkama ili odaberi fotografiju iz galerije.',
+    'U postavkama dozvoli Porchlightu pristup kameri ili odaberi fotografiju iz galerije.',
   pickFailed: 'Fotografija nije dodana. Pokušaj s drugom.',
   notLoaded: '{{label}}, nije učitano',
-  loadFailed: 'Fotografija se ne može učitati. Možda nema veze ili je uklonjena.',
+  loadFailed: 'Fotografija se ne može učitati. Možda nema interneta ili je uklonjena.',
   position: 'Fotografija {{number}} od {{total}}',
   previous: 'Prethodna fotografija',
   next: 'Sljedeća fotografija',

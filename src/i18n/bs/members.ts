@@ -14,7 +14,7 @@ export const members: Translation<typeof english> = {
   groups: {
     adults: 'Odrasli',
     children: 'Djeca',
-    helpers: 'Pomoć i posmatrači',
+    helpers: 'Pomoć u kući i posmatrači',
     pets: 'Ljubimci',
   },
   roles: {
@@ -29,13 +29,13 @@ export const members: Translation<typeof english> = {
   roleDetails: {
     parent: 'Upravlja članovima, školom, zdravljem i sigurnošću.',
     co_parent: 'Sve što i roditelj, osim pretplate i brisanja porodice.',
-    adult: 'Kalendar, zadaci, liste, bilješke i razgovori.',
-    child: 'Svoji zadaci, rutine i nagrade. Ostalo biraju roditelji.',
-    service_worker: 'Npr. dadilja. Vidi samo dodijeljeno i podijeljeno.',
+    adult: 'Kalendar, zadaci, liste, bilješke i chat.',
+    child: 'Vlastiti zadaci, rutine i nagrade. Ostalo biraju roditelji.',
+    service_worker: 'Čuva djecu ili čisti. Vidi samo dodijeljeno i podijeljeno.',
     observer: 'Čita kalendar i podijeljene liste.',
     pet: 'Bez prijave. Ima zadatke, događaje i zdravstvene zapise.',
   },
-  emptyTitle: 'Zasad si tu samo ti',
+  emptyTitle: 'Zasad si ovdje samo ti',
   emptyMessage: 'Pozovi partnera, djecu ili dadilju.',
   parentsOnly: 'Ovo mogu samo roditelji',
   addMember: 'Dodaj člana',
@@ -47,13 +47,14 @@ export const members: Translation<typeof english> = {
   invite: {
     title: 'Pozovi člana',
     introduction: 'Ko se pridružuje? Uloga određuje šta osoba vidi.',
-    create: 'Kreiraj pozivnicu',
+    create: 'Napravi pozivnicu',
     summary: '{{name}} · do {{date}}',
     validity: 'Važi jednom, rok: {{date}}',
     loginFor: 'Prijava: {{name}}',
-    steps: 'Na drugom telefonu: instaliraj Porchlight, prijavi se i pridruži se pozivnim kodom.',
+    steps:
+      'Na drugom telefonu: instaliraj Porchlight, prijavi se i odaberi „Pridruži se pozivnim kodom“.',
     childSteps:
-      'Na telefonu djeteta: instaliraj Porchlight, kreiraj račun i unesi ovaj kod. Dovoljno je korisničko ime, bez e-mail adrese.',
+      'Na telefonu djeteta: instaliraj Porchlight, napravi račun i unesi ovaj kod. Dovoljno je korisničko ime, bez e-mail adrese.',
     share: 'Podijeli',
     shareMessage:
       'Pridruži se porodici „{{family}}“ u aplikaciji Porchlight. Prijavi se i unesi ovaj pozivni kod: {{code}}. Važi jednom, rok: {{date}}.',
@@ -88,24 +89,25 @@ export const members: Translation<typeof english> = {
   changeRoleMessage: 'Promjena važi odmah i vraća dozvole na početne.',
   permissionsTitle: 'Dozvole',
   permissions: {
-    chat_enabled: 'Razgovori',
+    chat_enabled: 'Chat',
     school_visible: 'Škola',
     health_visible: 'Zdravlje',
     safety_enabled: 'Lokacija i sigurna mjesta',
   },
   permissionDetails: {
-    chat_enabled: 'Čita i piše u porodičnom razgovoru',
+    chat_enabled: 'Čita i piše u porodičnom chatu',
     school_visible: 'Vidi svoj raspored i ocjene',
     health_visible: 'Vidi svoje zapise i označava doze',
-    family_health: 'Vidi zapise svih i označava doze',
-    safety_enabled: 'Roditelji mogu tražiti lokaciju. Isključenje je briše.',
+    family_health: 'Vidi zapise svih članova i označava doze',
+    safety_enabled: 'Roditelji mogu tražiti lokaciju. Kad ovo isključiš, ona se briše.',
   },
   login: 'Prijava',
   addLogin: 'Dodaj prijavu',
   addLoginDetail: 'Za vlastiti telefon. Bodovi i historija ostaju.',
   password: {
     title: 'Nova lozinka',
-    introduction: '{{name}} se odjavljuje sa svih telefona i ponovo se prijavljuje novom lozinkom.',
+    introduction:
+      '{{name}} gubi prijavu na svim telefonima i ponovo se prijavljuje novom lozinkom.',
     label: 'Nova lozinka',
     hint: 'Najmanje 8 znakova.',
     submit: 'Postavi lozinku',
@@ -113,11 +115,11 @@ export const members: Translation<typeof english> = {
     doneMessage: '{{name}} se prijavljuje korisničkim imenom „{{username}}“ i novom lozinkom.',
   },
   remove: 'Ukloni iz porodice',
-  removeTitle: 'Ukloniti člana {{name}}?',
+  removeTitle: '{{name}}: ukloniti iz porodice?',
   removeMessage:
     '{{name}} odmah gubi pristup, a porodica se briše s telefona. Otvoreni zadaci ostaju nedodijeljeni, a historija se čuva.',
   removeProfileMessage:
-    'Otvoreni zadaci člana {{name}} ostaju nedodijeljeni, a historija se čuva. Ovo se ne može poništiti.',
+    'Otvoreni zadaci koje ima {{name}} ostaju nedodijeljeni, a historija se čuva. Ovo se ne može poništiti.',
   removeConfirm: 'Ukloni',
   removed: '{{name}} više nije u porodici',
   switchFamily: '{{name}}, promijeni porodicu',
@@ -141,10 +143,10 @@ export const members: Translation<typeof english> = {
     introduction: 'Odaberi roditelja koji preuzima porodicu.',
     emptyTitle: 'Još nema drugog roditelja',
     emptyMessage: 'Pozovi suroditelja ili dodijeli tu ulogu odrasloj osobi u porodici.',
-    confirmTitle: 'Da {{name}} preuzme porodicu?',
+    confirmTitle: 'Da {{name}} preuzme vlasništvo?',
     confirmMessage:
       'Ostaješ roditelj, ali više ne možeš kupiti paket ni izbrisati porodicu. Pretplata koju plaćaš traje dok je ne otkažeš u trgovini.',
-    done: '{{name}} sada upravlja porodicom',
+    done: '{{name}} sada ima ulogu vlasnika',
   },
   deletion: {
     confirmation: 'Upiši DELETE za potvrdu',
@@ -164,7 +166,7 @@ export const members: Translation<typeof english> = {
     title: 'Izbriši dječiji račun',
     profileTitle: 'Izbriši profil i podatke',
     access: '{{name}} odmah gubi pristup i više se ne može prijaviti.',
-    profile: '{{name}} se odmah uklanja iz porodice.',
+    profile: '{{name}} odmah prestaje biti član porodice.',
     erased:
       'U roku od 30 dana brišu se ime, poruke, fotografije te podaci o zdravlju, školi i lokaciji.',
     submit: 'Trajno izbriši',

@@ -42,7 +42,7 @@ export const notes: Translation<typeof english> = {
     family: 'Mogu je čitati roditelji, odrasli i djeca.',
     members: 'Mogu je čitati samo osobe koje odabereš.',
   },
-  shareWith: 'Podijeli s',
+  shareWith: 'Podijeli sa',
   chooseMember: 'Odaberi barem jednu osobu.',
   unsavedDraft: 'Imaš tekst koji još nije sačuvan.',
   continueDraft: 'Nastavi pisati',

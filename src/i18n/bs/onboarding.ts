@@ -20,7 +20,7 @@ export const onboarding: Translation<typeof english> = {
   signedInAs: 'Prijava: {{login}}',
   createTitle: 'Kreiraj porodicu',
   createDetail: 'Započni i pozovi ostale',
-  createIntroduction: 'Ti ćeš upravljati porodicom. Oba imena možeš promijeniti kasnije.',
+  createIntroduction: 'Ti ćeš biti vlasnik porodice. Oba imena možeš promijeniti kasnije.',
   createSubmit: 'Kreiraj',
   familyName: 'Naziv porodice',
   familyNameExample: 'Npr. „Hodžići“',

@@ -3,9 +3,9 @@ import type { Translation } from '../translation';
 
 export const search: Translation<typeof english> = {
   title: 'Pretraga',
-  placeholder: 'Događaji, zadaci, bilješke …',
+  placeholder: 'Događaji, zadaci, bilješke…',
   emptyTitle: 'Pronađi bilo šta',
-  emptyMessage: 'Pretraži sve što je podijeljeno s tobom, čak i bez veze.',
+  emptyMessage: 'Pretraži sve što je podijeljeno s tobom, čak i bez interneta.',
   noResults: 'Nema rezultata za „{{query}}“',
   noResultsMessage:
     'Pokušaj s manje riječi. Stare poruke i davno završeni zadaci se ne pretražuju.',

@@ -34,8 +34,8 @@ export const settings: Translation<typeof english> = {
         text: 'Roditelji vide sve. Odrasli vide kalendar, zadatke i porodične liste. Djeca vide svoje i ono što je za cijelu porodicu. Pomoć u kući vidi samo dodijeljeno i podijeljeno. Posmatrači čitaju kalendar i podijeljene liste.',
       },
       chat: {
-        title: 'Razgovori',
-        text: 'Direktnu poruku vide samo dvije osobe u razgovoru, ne ni drugi roditelji. Roditelji biraju kome djeca i pomoć u kući smiju pisati.',
+        title: 'Chat',
+        text: 'Direktnu poruku vide samo dvije osobe u razgovoru. Ne vide je ni drugi roditelji. Roditelji biraju kome djeca i pomoć u kući smiju pisati.',
       },
       notes: {
         title: 'Bilješke',
@@ -55,7 +55,7 @@ export const settings: Translation<typeof english> = {
       },
       positions: {
         title: 'Bez historije lokacija',
-        text: 'Samo posljednja pozicija, 7 dana. Sigurnosne dojave brišu se nakon 30 dana.',
+        text: 'Samo posljednja lokacija, 7 dana. Sigurnosne obavijesti brišu se nakon 30 dana.',
       },
       deletion: {
         title: 'Izbrisan račun',
@@ -63,7 +63,7 @@ export const settings: Translation<typeof english> = {
       },
       analytics: {
         title: 'Analitika',
-        text: 'Isključena dok je odrasla osoba ne uključi. Naziv ekrana i vrijeme čuvaju se 90 dana, bez veze s računom.',
+        text: 'Isključena dok je odrasla osoba ne uključi. Naziv ekrana i vrijeme čuvaju se 90 dana i ne povezuju se s tvojim računom.',
       },
       crashes: {
         title: 'Izvještaji o greškama',
@@ -81,7 +81,7 @@ export const settings: Translation<typeof english> = {
     done: 'Tvoj račun je zatvoren i bit će izbrisan u roku od 30 dana.',
     transferTitle: 'Prvo prenesi vlasništvo',
     transferMessage:
-      'Ti upravljaš porodicom „{{name}}“, a u njoj ima drugih članova. Predaj je drugom roditelju ili je izbriši.',
+      'Ti si vlasnik porodice „{{name}}“, a u njoj ima drugih članova. Predaj je drugom roditelju ili je izbriši.',
     switchTo: 'Pređi u porodicu „{{name}}“',
     childNote: 'Roditelj može izbrisati tvoj račun, na tvojoj stranici u odjeljku Članovi.',
   },

@@ -3,10 +3,10 @@ import type { Translation } from '../translation';
 
 export const sync: Translation<typeof english> = {
   pending: 'Čeka slanje',
-  offline: 'Nema veze. Izmjene će se poslati kasnije.',
-  offlineWithChanges_one: 'Nema veze. {{count}} izmjena čeka slanje.',
-  offlineWithChanges_few: 'Nema veze. {{count}} izmjene čekaju slanje.',
-  offlineWithChanges_other: 'Nema veze. {{count}} izmjena čeka slanje.',
+  offline: 'Nema interneta. Izmjene će se poslati kasnije.',
+  offlineWithChanges_one: 'Nema interneta. {{count}} izmjena čeka slanje.',
+  offlineWithChanges_few: 'Nema interneta. {{count}} izmjene čekaju slanje.',
+  offlineWithChanges_other: 'Nema interneta. {{count}} izmjena čeka slanje.',
   failedCount_one: '{{count}} izmjena nije sačuvana.',
   failedCount_few: '{{count}} izmjene nisu sačuvane.',
   failedCount_other: '{{count}} izmjena nije sačuvano.',

@@ -17,7 +17,7 @@ export const billing: Translation<typeof english> = {
     monthly: 'Jeden Monat fällig',
   },
   yourPlan: 'Aktuell',
-  currentPlan: 'Dein aktuelles Abo',
+  currentPlan: 'Dein aktueller Tarif',
   status: {
     free: 'Das Wichtigste für die ganze Familie',
     paid: 'Für die ganze Familie',
@@ -30,7 +30,7 @@ export const billing: Translation<typeof english> = {
   headings: {
     members: 'Platz für alle',
     lists: 'Eine Liste für alles',
-    routines: 'Mehr gute Routinen',
+    routines: 'Mehr gute Gewohnheiten',
     safe_places: 'Mehr sichere Orte',
     health_records: 'Gesundheit komplett',
   },
@@ -48,8 +48,8 @@ export const billing: Translation<typeof english> = {
   remedy: {
     raised: 'Mit {{tier}} sind es {{number}}.',
     unlimited: 'Mit {{tier}} gibt es kein Limit.',
-    included: '{{tier}} ergänzt Medikamente, Impfungen und Arzttermine.',
-    none: 'Ein größeres Abo gibt es nicht. Entferne zuerst einen Eintrag.',
+    included: 'Mit {{tier}} kommen Medikamente, Impfungen und Arzttermine dazu.',
+    none: 'Einen größeren Tarif gibt es nicht. Mach zuerst einen Platz frei.',
   },
   table: {
     members: 'Mitglieder',
@@ -75,26 +75,26 @@ export const billing: Translation<typeof english> = {
   },
   otherStore: {
     app_store:
-      'Dieses Abo läuft über den App Store. Ändere oder kündige es auf einem iPhone oder unter account.apple.com.',
-    play_store: 'Dieses Abo wurde in einem anderen Store gekauft. Ändere oder kündige es dort.',
+      'Dieser Tarif läuft über den App Store. Ändere oder kündige ihn auf einem iPhone oder unter account.apple.com.',
+    play_store: 'Dieser Tarif wurde in einem anderen Store gekauft. Ändere oder kündige ihn dort.',
   },
-  askOwner: 'Nur wer die Familie verwaltet, kann das Abo ändern. Frag {{name}}.',
-  offline: 'Für Preise und Käufe brauchst du eine Verbindung.',
+  askOwner: 'Nur wer die Familie verwaltet, kann den Tarif ändern. Frag {{name}}.',
+  offline: 'Für Preise und Käufe brauchst du Internet.',
   unavailable: 'Der Store antwortet nicht. Prüfe, ob du dort angemeldet bist.',
   notOffered: 'Dein Store bietet {{tier}} gerade nicht an.',
   thanks: 'Danke! Alle in der Familie können es ab sofort nutzen.',
   outcomes: {
     purchased: 'Willkommen bei {{tier}}',
     restored: '{{tier}} ist wiederhergestellt',
-    changeScheduled: 'Dein neues {{tier}}-Abo beginnt mit der nächsten Verlängerung.',
-    pending: 'Warten auf Bestätigung. Dein Abo beginnt, sobald der Store die Zahlung bestätigt.',
+    changeScheduled: 'Dein neuer Tarif {{tier}} beginnt mit der nächsten Verlängerung.',
+    pending: 'Warten auf Bestätigung. Dein Tarif beginnt, sobald der Store die Zahlung bestätigt.',
     unconfirmed:
       'Der Store hat die Zahlung angenommen, aber wir konnten sie noch nicht bestätigen. Wir versuchen es erneut. Bitte kaufe nicht noch einmal.',
-    purchaseCancelled: 'Kauf abgebrochen. Dein Abo bleibt unverändert.',
-    purchaseFailed: 'Der Kauf hat nicht geklappt. Dein Abo bleibt unverändert.',
-    restoreCancelled: 'Wiederherstellung abgebrochen. Dein Abo bleibt unverändert.',
-    restoreFailed: 'Deine Käufe ließen sich nicht wiederherstellen. Dein Abo bleibt unverändert.',
-    nothingToRestore: 'Dieses Store-Konto hat kein aktives Abo. Es bleibt alles unverändert.',
-    offline: 'Dafür brauchst du eine Verbindung. Dein Abo bleibt unverändert.',
+    purchaseCancelled: 'Kauf abgebrochen. Dein Tarif bleibt unverändert.',
+    purchaseFailed: 'Der Kauf hat nicht geklappt. Dein Tarif bleibt unverändert.',
+    restoreCancelled: 'Wiederherstellung abgebrochen. Dein Tarif bleibt unverändert.',
+    restoreFailed: 'Deine Käufe ließen sich nicht wiederherstellen. Dein Tarif bleibt unverändert.',
+    nothingToRestore: 'Dieses Store-Konto hat kein aktives Abo. Dein Tarif bleibt unverändert.',
+    offline: 'Dafür brauchst du Internet. Dein Tarif bleibt unverändert.',
   },
 };

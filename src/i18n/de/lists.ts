@@ -27,7 +27,7 @@ export const lists: Translation<typeof english> = {
   familyVisibleOff: 'Nur Eltern, wer sie erstellt hat und wen du auswählst',
   shareWith: 'Auch teilen mit',
   noItems: 'Nichts auf der Liste',
-  noItemsMessage: 'Tippe unten oder füge mehrere Zeilen auf einmal ein.',
+  noItemsMessage: 'Schreib unten etwas oder füge mehrere Zeilen auf einmal ein.',
   allDone: 'Alles erledigt',
   readOnly: 'Du kannst diese Liste lesen, aber nicht ändern.',
   inBasket: 'Im Korb',

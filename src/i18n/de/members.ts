@@ -13,7 +13,7 @@ export const members: Translation<typeof english> = {
   groups: {
     adults: 'Erwachsene',
     children: 'Kinder',
-    helpers: 'Hilfen und Gäste',
+    helpers: 'Haushaltshilfen und Gäste',
     pets: 'Haustiere',
   },
   roles: {
@@ -26,16 +26,16 @@ export const members: Translation<typeof english> = {
     pet: 'Haustier',
   },
   roleDetails: {
-    parent: 'Verwaltet Mitglieder, Schule, Gesundheit, Sicherheit.',
-    co_parent: 'Wie ein Elternteil, ohne Abo und Löschen der Familie.',
+    parent: 'Kümmert sich um Mitglieder, Schule, Gesundheit und Sicherheit.',
+    co_parent: 'Darf alles wie ein Elternteil, außer das Abo ändern und die Familie löschen.',
     adult: 'Kalender, Aufgaben, Listen, Notizen und Chat.',
-    child: 'Eigene Aufgaben, Routinen und Belohnungen.',
-    service_worker: 'Etwa Babysitter. Sieht nur Zugewiesenes und Geteiltes.',
+    child: 'Eigene Aufgaben, Routinen und Belohnungen. Den Rest bestimmen die Eltern.',
+    service_worker: 'Betreut oder putzt. Sieht nur Zugewiesenes und Geteiltes.',
     observer: 'Liest den Kalender und geteilte Listen.',
     pet: 'Ohne Zugang. Mit Aufgaben, Terminen und Gesundheit.',
   },
   emptyTitle: 'Bisher bist nur du hier',
-  emptyMessage: 'Lade deine Familie oder eure Betreuung ein.',
+  emptyMessage: 'Lade deine Familie oder euren Babysitter ein.',
   parentsOnly: 'Das können nur Eltern',
   addMember: 'Mitglied hinzufügen',
   inviteDetail: 'Tritt mit einem Code auf dem eigenen Handy bei.',
@@ -50,7 +50,8 @@ export const members: Translation<typeof english> = {
     summary: '{{name}} · bis {{date}}',
     validity: 'Gilt einmal, bis {{date}}',
     loginFor: 'Zugang für {{name}}',
-    steps: 'Auf dem anderen Handy: Porchlight installieren, anmelden und mit dem Code beitreten.',
+    steps:
+      'Auf dem anderen Handy: Porchlight installieren, anmelden und „Mit Einladungscode beitreten“ wählen.',
     childSteps:
       'Auf dem Handy deines Kindes: Porchlight installieren, ein Konto erstellen und diesen Code eingeben. Ein Benutzername genügt, ohne E-Mail-Adresse.',
     share: 'Teilen',
@@ -95,9 +96,9 @@ export const members: Translation<typeof english> = {
   permissionDetails: {
     chat_enabled: 'Liest und schreibt im Familienchat',
     school_visible: 'Sieht Stundenplan und Noten',
-    health_visible: 'Sieht eigene Einträge, hakt Einnahmen ab',
-    family_health: 'Sieht alle Einträge, hakt Einnahmen ab',
-    safety_enabled: 'Eltern können anfragen. Ausschalten löscht ihn.',
+    health_visible: 'Sieht eigene Einträge und hakt Dosen ab',
+    family_health: 'Sieht alle Einträge und hakt Dosen ab',
+    safety_enabled: 'Eltern können den Standort anfragen. Ausschalten löscht ihn.',
   },
   login: 'Zugang',
   addLogin: 'Zugang hinzufügen',
@@ -128,7 +129,7 @@ export const members: Translation<typeof english> = {
     rename: 'Familie umbenennen',
     timeZone: 'Zeitzone',
     timeZoneNote:
-      'Sie bestimmt, wann für Routinen ein neuer Tag beginnt und wann Einnahmen fällig sind.',
+      'Sie bestimmt, wann für Routinen ein neuer Tag beginnt und wann eine Dosis fällig ist.',
     searchTimeZone: 'Stadt suchen (auf Englisch)',
     phoneTimeZone: 'Zeitzone dieses Handys',
     noTimeZone: 'Versuch es mit der nächsten Hauptstadt',
@@ -147,11 +148,11 @@ export const members: Translation<typeof english> = {
       'Lade ein Co-Elternteil ein oder gib diese Rolle einer erwachsenen Person der Familie.',
     confirmTitle: 'An {{name}} übertragen?',
     confirmMessage:
-      'Du bleibst Elternteil, kannst aber kein Abo mehr kaufen und die Familie nicht löschen. Ein Abo, das du bezahlst, läuft weiter, bis du es im Store kündigst.',
+      'Du bleibst Elternteil, kannst aber keinen Tarif mehr kaufen und die Familie nicht löschen. Ein Abo, das du bezahlst, läuft weiter, bis du es im Store kündigst.',
     done: '{{name}} verwaltet jetzt die Familie',
   },
   deletion: {
-    confirmation: 'Tippe DELETE zur Bestätigung',
+    confirmation: 'Gib zur Bestätigung DELETE ein',
     irreversible: 'Das lässt sich nicht rückgängig machen.',
     shared:
       'Geteilte Termine, Listen und Notizen bleiben unter „Ehemaliges Mitglied“ bei der Familie.',

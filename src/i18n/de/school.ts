@@ -13,7 +13,7 @@ export const school: Translation<typeof english> = {
   noChildrenMessage: 'Füge ein Kind hinzu, um hier Stundenplan, Noten und Kontakte zu sammeln.',
   openMembers: 'Mitglieder öffnen',
   notAllowed: 'Schule ist für dich nicht freigegeben',
-  notAllowedMessage: 'Ein Elternteil kann es unter Mitglieder einschalten.',
+  notAllowedMessage: 'Ein Elternteil kann das unter „Mitglieder“ einschalten.',
   parentsAdd: 'Bitte deine Eltern, das einzutragen.',
   subject: 'Fach',
   timetable: {
@@ -54,7 +54,7 @@ export const school: Translation<typeof english> = {
     add: 'Neuer Kontakt',
     edit: 'Kontakt bearbeiten',
     empty: 'Noch keine Kontakte',
-    emptyMessage: 'Erreiche Lehrkräfte und Sekretariat mit einem Tipp.',
+    emptyMessage: 'Erreiche Lehrkräfte und Sekretariat mit einem Fingertipp.',
     name: 'Name',
     description: 'Funktion',
     descriptionPlaceholder: 'Klassenleitung',
@@ -64,7 +64,7 @@ export const school: Translation<typeof english> = {
     invalidEmail: 'Gib eine E-Mail-Adresse ein, etwa name@example.org.',
     call: '{{name}} anrufen',
     mail: 'E-Mail an {{name}}',
-    noApp: 'Auf diesem Gerät gibt es dafür keine App.',
+    noApp: 'Auf diesem Handy gibt es dafür keine App.',
   },
   notes: {
     tab: 'Notizen',

@@ -8,7 +8,7 @@ export const search: Translation<typeof english> = {
   emptyMessage: 'Durchsuche alles, was mit dir geteilt ist, auch offline.',
   noResults: 'Nichts gefunden für „{{query}}“',
   noResultsMessage:
-    'Versuche es mit weniger Wörtern. Alte Nachrichten und längst Erledigtes werden nicht durchsucht.',
+    'Versuch es mit weniger Wörtern. Alte Nachrichten und längst Erledigtes werden nicht durchsucht.',
   groups: {
     members: 'Mitglieder',
     events: 'Termine',

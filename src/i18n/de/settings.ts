@@ -35,7 +35,7 @@ export const settings: Translation<typeof english> = {
       },
       chat: {
         title: 'Chat',
-        text: 'Eine Direktnachricht sehen nur die beiden Beteiligten, auch keine anderen Eltern. Eltern bestimmen, wem Kinder und Haushaltshilfen schreiben dürfen.',
+        text: 'Eine Direktnachricht sehen nur die beiden Beteiligten, also auch kein anderes Elternteil. Eltern bestimmen, wem Kinder und Haushaltshilfen schreiben dürfen.',
       },
       notes: {
         title: 'Notizen',
@@ -55,7 +55,7 @@ export const settings: Translation<typeof english> = {
       },
       positions: {
         title: 'Kein Standortverlauf',
-        text: 'Nur die letzte Position, 7 Tage lang. Sicherheitsmeldungen werden nach 30 Tagen gelöscht.',
+        text: 'Nur der letzte Standort, 7 Tage lang. Sicherheitsmeldungen werden nach 30 Tagen gelöscht.',
       },
       deletion: {
         title: 'Ein gelöschtes Konto',
@@ -83,6 +83,6 @@ export const settings: Translation<typeof english> = {
     transferMessage:
       'Du verwaltest „{{name}}“, und es gibt weitere Mitglieder. Übergib die Familie an ein anderes Elternteil oder lösche sie.',
     switchTo: 'Zu „{{name}}“ wechseln',
-    childNote: 'Ein Elternteil kann dein Konto löschen, auf deiner Seite unter Mitglieder.',
+    childNote: 'Ein Elternteil kann dein Konto löschen, auf deiner Seite unter „Mitglieder“.',
   },
 };

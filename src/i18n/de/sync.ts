@@ -13,7 +13,7 @@ export const sync: Translation<typeof english> = {
   allSaved: 'Nichts mehr zu prüfen',
   discardTitle: 'Diese Änderung endgültig verwerfen?',
   expired:
-    'Diese Änderung hat drei Monate gewartet. Prüfe, ob sie noch nötig ist, und versuche es erneut.',
+    'Diese Änderung hat drei Monate gewartet. Prüfe, ob sie noch nötig ist, und versuch es erneut.',
   storageFailed: 'Speichern auf diesem Handy fehlgeschlagen. Gib etwas Speicher frei.',
   membershipEnded: 'Du gehörst nicht mehr zu dieser Familie. Sie wurde von diesem Handy entfernt.',
 };

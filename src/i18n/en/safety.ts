@@ -22,7 +22,7 @@ export const safety = {
   sharingOffForChild: 'Your parents see only what you send with the two buttons above.',
   noChildren: 'No children yet',
   noChildrenMessage:
-    'Invite a child and turn on Safety for them. They always see when you ask where they are.',
+    'Invite a child and turn on “Location and Safe Places” for them. They always see when you ask where they are.',
   openMembers: 'Open Members',
   requestLocation: 'Request Location',
   timeLeft: '{{time}} left',

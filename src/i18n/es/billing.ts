@@ -64,7 +64,7 @@ export const billing: Translation<typeof english> = {
   buy: 'Comprar {{tier}}',
   restore: 'Restaurar compras',
   restoreHint:
-    'Esta cuenta de la tienda ya paga {{tier}}. Toca Restaurar compras para usarlo aquí.',
+    'Esta cuenta de la tienda ya paga {{tier}}. Toca «Restaurar compras» para usarlo aquí.',
   terms: 'Condiciones',
   privacy: 'Privacidad',
   renewalTerms:
@@ -78,7 +78,7 @@ export const billing: Translation<typeof english> = {
       'Este plan se cobra a través del App Store. Cámbialo o cancélalo en un iPhone o en account.apple.com.',
     play_store: 'Este plan se compró en otra tienda. Cámbialo o cancélalo allí.',
   },
-  askOwner: 'Solo quien administra la familia puede cambiar el plan. Pregunta a {{name}}.',
+  askOwner: 'Solo quien es titular de la familia puede cambiar el plan. Pregunta a {{name}}.',
   offline: 'Los precios y las compras necesitan conexión.',
   unavailable: 'La tienda no responde. Comprueba que has iniciado sesión en ella.',
   notOffered: 'Tu tienda no ofrece {{tier}} en este momento.',

@@ -32,7 +32,7 @@ export const calendar: Translation<typeof english> = {
   deleteEvent: 'Eliminar evento',
   addedBy: 'Añadido por {{name}}',
   exception: 'Cambiado solo para esta fecha',
-  healthAppointment: 'Cita de salud',
+  healthAppointment: 'Cita médica',
   eventTitle: 'Título',
   location: 'Lugar',
   notes: 'Notas',
@@ -62,7 +62,8 @@ export const calendar: Translation<typeof english> = {
     school: 'Colegio',
     health: 'Salud',
   },
-  healthAudience: 'Solo lo veis tú, los padres, quienes elijas y los adultos con acceso a Salud',
+  healthAudience:
+    'Visible solo para ti, madres y padres, quienes elijas y los adultos con acceso a Salud',
   repeat: 'Repetir',
   frequency: {
     none: 'Nunca',

@@ -38,10 +38,10 @@ export const chat: Translation<typeof english> = {
   linkFailed: 'Ninguna app de este teléfono puede abrir ese enlace.',
   deleteMessage: 'Eliminar mensaje',
   deleteTitle: '¿Eliminar este mensaje para todos?',
-  notWritable: 'Ahora no puedes escribir a {{name}}. Los padres deciden quién puede chatear.',
+  notWritable: 'Ahora no puedes escribir a {{name}}. Madres y padres deciden quién puede chatear.',
   partnerLeft: '{{name}} ya no está en la familia.',
   permissionsHint:
-    '{{name}} siempre puede escribir a los padres. Elige a quién más. Vale en ambos sentidos.',
+    '{{name}} siempre puede escribir a madres y padres. Elige a quién más. Vale en ambos sentidos.',
   permissionsParentsOnly:
-    '{{name}} siempre puede escribir a los padres. Aún no hay nadie más para elegir.',
+    '{{name}} siempre puede escribir a madres y padres. Aún no hay nadie más para elegir.',
 };

@@ -15,7 +15,7 @@ export const common: Translation<typeof english> = {
   retry: 'Reintentar',
   save: 'Guardar',
   undo: 'Deshacer',
-  openSettings: 'Abrir ajustes',
+  openSettings: 'Abrir Ajustes',
   showOlder: 'Ver anteriores',
   loading: 'Cargando',
   everyone: 'Todos',
@@ -40,5 +40,5 @@ export const common: Translation<typeof english> = {
   missingMessage: 'Se eliminó o no está compartido contigo.',
   crashTitle: 'Algo ha salido mal',
   crashMessage: 'Todo lo que guardaste está a salvo en este teléfono.',
-  crashAction: 'Volver al inicio',
+  crashAction: 'Volver a Inicio',
 };

@@ -38,8 +38,8 @@ export const notes: Translation<typeof english> = {
     members: 'Algunos miembros',
   },
   visibilityHints: {
-    private: 'Nadie más puede verla, ni siquiera los padres.',
-    family: 'Pueden leerla padres, adultos y niños.',
+    private: 'Nadie más puede verla, ni siquiera madres y padres.',
+    family: 'Pueden leerla madres, padres, adultos y menores.',
     members: 'Solo pueden leerla las personas que elijas.',
   },
   shareWith: 'Compartir con',

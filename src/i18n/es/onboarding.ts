@@ -19,7 +19,7 @@ export const onboarding: Translation<typeof english> = {
   signedInAs: 'Sesión iniciada como {{login}}',
   createTitle: 'Crear familia',
   createDetail: 'Empieza e invita a los demás',
-  createIntroduction: 'La familia quedará a tu cargo. Puedes cambiar los dos nombres más tarde.',
+  createIntroduction: 'Serás titular de la familia. Puedes cambiar los dos nombres más tarde.',
   createSubmit: 'Crear',
   familyName: 'Nombre de la familia',
   familyNameExample: 'Por ejemplo, «Los García»',

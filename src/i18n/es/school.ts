@@ -9,11 +9,12 @@ export const school: Translation<typeof english> = {
   noLessonsToday: 'Hoy no hay clases',
   today: 'Hoy en el cole',
   todayOf: '{{name}} en el cole',
-  noChildren: 'Aún no hay peques',
-  noChildrenMessage: 'Añade a tu peque para guardar aquí su horario, sus notas y sus contactos.',
+  noChildren: 'Aún no hay menores',
+  noChildrenMessage:
+    'Añade a tu hijo o hija para guardar aquí su horario, sus notas y sus contactos.',
   openMembers: 'Abrir Miembros',
-  notAllowed: 'Colegio no está compartido contigo',
-  notAllowedMessage: 'Tu madre o padre puede activarlo en Miembros.',
+  notAllowed: 'No tienes acceso a Colegio',
+  notAllowedMessage: 'Una madre o un padre puede activarlo en Miembros.',
   parentsAdd: 'Pide a tu madre o padre que lo rellene.',
   subject: 'Asignatura',
   timetable: {

@@ -35,15 +35,15 @@ export const settings: Translation<typeof english> = {
       },
       chat: {
         title: 'Chat',
-        text: 'Un mensaje directo solo lo ven sus dos participantes, ni siquiera otros padres. Madres y padres eligen a quién pueden escribir los menores y la ayuda en casa.',
+        text: 'Un mensaje directo solo lo ven sus dos participantes, y ninguna otra madre o padre. Madres y padres eligen a quién pueden escribir los menores y la ayuda en casa.',
       },
       notes: {
         title: 'Notas',
-        text: 'Quien escribe una nota elige quién la ve. Una nota privada no la ven ni los padres.',
+        text: 'Quien escribe una nota elige quién la ve. Una nota privada no la ven ni siquiera madres y padres.',
       },
       care: {
         title: 'Salud y colegio',
-        text: 'Madres y padres ven ambos. Si lo permiten, los menores ven lo suyo y una persona adulta ve los datos de salud.',
+        text: 'Madres y padres ven ambos. Si lo permiten, los menores ven lo suyo y una persona adulta ve los registros de salud.',
       },
       location: {
         title: 'Ubicación',
@@ -55,7 +55,7 @@ export const settings: Translation<typeof english> = {
       },
       positions: {
         title: 'Sin historial de ubicaciones',
-        text: 'Solo la última posición, durante 7 días. Los avisos de seguridad se borran a los 30 días.',
+        text: 'Solo la última ubicación, durante 7 días. Los avisos de seguridad se borran a los 30 días.',
       },
       deletion: {
         title: 'Una cuenta eliminada',
@@ -75,7 +75,7 @@ export const settings: Translation<typeof english> = {
     title: 'Eliminar cuenta',
     access: 'Sales de todas tus familias y se cierra tu sesión al instante.',
     erased:
-      'En un plazo de 30 días se borran tu acceso, mensajes, notas privadas, fotos y datos de salud.',
+      'En un plazo de 30 días se borran tu acceso, mensajes, notas privadas, fotos y registros de salud.',
     family: '«{{name}}» no tiene más miembros y también se elimina.',
     submit: 'Eliminar mi cuenta',
     done: 'Tu cuenta está cerrada y se borrará en un plazo de 30 días.',

@@ -7,6 +7,7 @@
   <h2>{% translate "What we store" %}</h2>
   <p>{% translate "Your account: an email address or a child’s username, a password hash, your name and language, and a push token for each phone." %}</p>
   <p>{% translate "Your family’s content: members, events, tasks, routines, rewards, lists, notes, messages, photos, school and health records, and Safe Places. A copy is kept on each member’s phone, as far as their role allows. It isn’t end-to-end encrypted, so the operator’s systems can read it." %}</p>
+  <p>{% translate "Your family’s subscription: its plan, its dates and the store’s reference number." %}</p>
 
   <h2>{% translate "Who sees what" %}</h2>
   <p>{% translate "Parents see the family’s content, and decide what each other member sees. Direct messages are seen only by the two people in them, and a private note only by its author." %}</p>
