@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { ALL_WEEKDAYS, type DoseLog, type HealthItem } from '@/features/health/types';
+import type { DoseLog, HealthItem } from '@/features/health/types';
 import { getInstant } from '@/lib/calendarDates';
+import { ALL_WEEKDAYS } from '@/lib/weekdays';
 
 /** An open-ended medication, due every day at 08:00. */
 export function buildHealthItem(fields: Partial<HealthItem> = {}): HealthItem {

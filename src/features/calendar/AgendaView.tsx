@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { OccurrenceRow } from './OccurrenceRow';
 import { OlderEventsLoader } from './OlderEventsLoader';
-import { formatLongDate, formatShortDate, joinDetails } from './format';
+import { formatLongDate, formatShortDate } from './format';
 import type { Occurrence } from './types';
 import { useOccurrencesByDate, type ViewProps } from './views';
 
 import { Button, EmptyState, GroupedList } from '@/components';
 import { addCalendarDays } from '@/lib/calendarDates';
+import { joinDetails } from '@/lib/details';
 
 const PAGE_DAYS = 60;
 /** Scrolling extends the agenda this far. The button goes further. */
@@ -29,7 +30,7 @@ export function AgendaView({ date, today, member, onAddEvent }: ViewProps) {
   const [dayCount, setDayCount] = useState(PAGE_DAYS);
   const range = { fromDate: date, toDate: addCalendarDays(date, dayCount) };
   const occurrencesByDate = useOccurrencesByDate(range, member);
-  const showLater = () => setDayCount(dayCount + PAGE_DAYS);
+  const extendRange = () => setDayCount(dayCount + PAGE_DAYS);
 
   const sections = useMemo(() => {
     const relativeNames = {
@@ -48,7 +49,7 @@ export function AgendaView({ date, today, member, onAddEvent }: ViewProps) {
       sections={sections}
       getKey={getItemKey}
       renderItem={(item) => <OccurrenceRow {...item} />}
-      onEndReached={sections.length > 0 && dayCount < MAX_AUTOMATIC_DAYS ? showLater : undefined}
+      onEndReached={sections.length > 0 && dayCount < MAX_AUTOMATIC_DAYS ? extendRange : undefined}
       header={<OlderEventsLoader range={range} today={today} />}
       empty={
         <EmptyState
@@ -63,7 +64,7 @@ export function AgendaView({ date, today, member, onAddEvent }: ViewProps) {
         <Button
           variant="plain"
           label={t('calendar.showAfter', { date: formatShortDate(range.toDate) })}
-          onPress={showLater}
+          onPress={extendRange}
         />
       }
     />

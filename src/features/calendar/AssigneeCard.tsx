@@ -2,11 +2,12 @@ import { useMemo } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { getAssignees } from './assignees';
 import { findConflicts } from './conflicts';
 import { type EditorValues, findTimingError } from './eventSchema';
 import { buildSchedule } from './eventValues';
 import { formatShortDate, formatTimesOnDate } from './format';
-import { getAssignees, useCalendarTables } from './hooks';
+import { useCalendarTables } from './hooks';
 import type { CalendarEvent } from './types';
 
 import { Card, FieldGroup, MemberPicker, Notice } from '@/components';

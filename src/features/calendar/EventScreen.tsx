@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getAssignees, getOccurrenceColor } from './assignees';
 import { copyToPhone } from './copyToPhone';
 import { CATEGORY_ACCENTS, formatReminder, formatRule, formatRuleEnd, formatSpan } from './format';
-import { getAssignees, getOccurrenceColor, useCalendarTables } from './hooks';
+import { useCalendarTables } from './hooks';
 import { deleteEvent } from './mutations';
 import { getOccurrence } from './occurrences';
 import { formatOtherZoneTimes } from './otherZones';

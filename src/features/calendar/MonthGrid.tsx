@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DAY_NUMBER_SIZE, DayNumber } from './DayNumber';
+import { getOccurrenceColor } from './assignees';
 import { formatLongDate } from './format';
-import { getOccurrenceColor } from './hooks';
 import { getLastDate } from './occurrences';
 import { splitIntoWeeks } from './periods';
 import type { DateRange, Occurrence } from './types';

@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { formatDayNumber, formatRule, getTimesOnDate, joinDetails } from './format';
-import { getAssignees, getOccurrenceColor } from './hooks';
+import { getAssignees, getOccurrenceColor } from './assignees';
+import { formatDayNumber, formatRule, getTimesOnDate } from './format';
 import { formatOtherZoneTimes } from './otherZones';
 import { getOccurrenceDestination } from './selectors';
 import type { Occurrence } from './types';
@@ -11,6 +11,7 @@ import type { Occurrence } from './types';
 import { AvatarStack, IconTile, Row, Text } from '@/components';
 import { i18n } from '@/i18n';
 import { uses24HourClock } from '@/lib/dates';
+import { joinDetails } from '@/lib/details';
 import { openDestination } from '@/lib/navigation';
 import { useFamily, useTable } from '@/store/records';
 import { radius, spacing, useTheme } from '@/theme';

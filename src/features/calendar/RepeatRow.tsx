@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getWeeksOfMonth } from './eventValues';
-import { formatFrequency, formatRule, formatRuleEnd, joinDetails, WORKDAYS } from './format';
+import { formatFrequency, formatRule, formatRuleEnd } from './format';
 import { getDateInMonth, getDayOfMonth, getMonthIndex } from './recurrence';
 import { NO_RECURRENCE, type RecurrenceRule } from './types';
 
@@ -11,7 +11,6 @@ import {
   Card,
   Chip,
   ChipGroup,
-  DateTimeButton,
   FieldGroup,
   Icon,
   IconButton,
@@ -20,8 +19,11 @@ import {
   Sheet,
   SwitchRow,
 } from '@/components';
+import { DateTimeRow } from '@/components/forms/DateTimeRow';
+import { WeekdayPicker } from '@/components/forms/WeekdayPicker';
 import { getIsoWeekday } from '@/lib/calendarDates';
-import { formatWeekday, getOrderedWeekdays } from '@/lib/dates';
+import { joinDetails } from '@/lib/details';
+import { WORKDAYS } from '@/lib/weekdays';
 
 const FREQUENCIES = ['none', 'daily', 'weekly', 'monthly', 'yearly'] as const;
 const MAX_INTERVAL = 99;
@@ -52,7 +54,7 @@ export function RepeatRow({ error, ...props }: RuleProps & { error?: string }) {
       {isOpen && (
         <Sheet title={t('calendar.repeat')} onClose={close}>
           <FrequencyChips {...props} />
-          {rule.recurrence === 'weekly' && <WeekdayChips {...props} />}
+          {rule.recurrence === 'weekly' && <WeekdayOptions {...props} />}
           {rule.recurrence === 'monthly' && <MonthlyOptions {...props} />}
           {rule.recurrence !== 'none' && <IntervalAndEnd {...props} />}
           <Button label={t('common.done')} onPress={close} />
@@ -84,7 +86,7 @@ function FrequencyChips({ rule, onChange }: RuleProps) {
   );
 }
 
-function WeekdayChips({ rule, startDate, onChange }: RuleProps) {
+function WeekdayOptions({ rule, startDate, onChange }: RuleProps) {
   const { t } = useTranslation();
   const startWeekday = getIsoWeekday(startDate);
   const chosen = rule.recurrence_weekdays.length > 0 ? rule.recurrence_weekdays : [startWeekday];
@@ -92,29 +94,15 @@ function WeekdayChips({ rule, startDate, onChange }: RuleProps) {
   function chooseWeekdays(weekdays: number[]): void {
     // Without a list, the rule follows the start date when that moves.
     const followsStart = weekdays.every((weekday) => weekday === startWeekday);
-    onChange({ ...rule, recurrence_weekdays: followsStart ? [] : [...weekdays].sort() });
+    onChange({ ...rule, recurrence_weekdays: followsStart ? [] : weekdays });
   }
 
   return (
     <Card>
       <FieldGroup label={t('calendar.weekdays')}>
-        <ChipGroup>
-          {getOrderedWeekdays().map((weekday) => {
-            const others = chosen.filter((other) => other !== weekday);
-            const isSelected = chosen.includes(weekday);
-            return (
-              <Chip
-                key={weekday}
-                role="checkbox"
-                label={formatWeekday(weekday, 'short')}
-                accessibilityLabel={formatWeekday(weekday, 'long')}
-                isSelected={isSelected}
-                onPress={() => chooseWeekdays(isSelected ? others : [...others, weekday])}
-              />
-            );
-          })}
+        <WeekdayPicker value={chosen} onChange={chooseWeekdays}>
           <Chip label={t('calendar.everyWeekday')} onPress={() => chooseWeekdays(WORKDAYS)} />
-        </ChipGroup>
+        </WeekdayPicker>
       </FieldGroup>
     </Card>
   );
@@ -175,18 +163,12 @@ function IntervalAndEnd({ rule, startDate, onChange }: RuleProps) {
         onChange={(hasEnd) => setEndDate(hasEnd ? defaultEndDate : null)}
       />
       {endDate !== null && (
-        <Row
-          title={t('calendar.lastDay')}
-          detail={endDate < startDate ? t('calendar.errors.repeatEndBeforeStart') : undefined}
-          detailColor="error"
-          trailing={
-            <DateTimeButton
-              mode="date"
-              label={t('calendar.lastDay')}
-              value={endDate}
-              onChange={setEndDate}
-            />
-          }
+        <DateTimeRow
+          mode="date"
+          label={t('calendar.lastDay')}
+          value={endDate}
+          error={endDate < startDate ? t('calendar.errors.repeatEndBeforeStart') : undefined}
+          onChange={setEndDate}
         />
       )}
     </Card>

@@ -4,8 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DayNumber } from './DayNumber';
 import { OlderEventsLoader } from './OlderEventsLoader';
-import { formatDayNumber, formatLongDate, formatTimesOnDate, joinDetails } from './format';
-import { getAssignees, getOccurrenceColor } from './hooks';
+import { getAssignees, getOccurrenceColor } from './assignees';
+import { formatDayNumber, formatLongDate, formatTimesOnDate } from './format';
 import { getWeekRange, listDates } from './periods';
 import { getOccurrenceDestination } from './selectors';
 import type { Occurrence } from './types';
@@ -14,6 +14,7 @@ import { useOccurrencesByDate, type ViewProps } from './views';
 import { Emoji, GroupedList, Icon, PendingBadge, Text, Touchable } from '@/components';
 import { getIsoWeekday } from '@/lib/calendarDates';
 import { formatWeekday, getWeekStart } from '@/lib/dates';
+import { joinDetails } from '@/lib/details';
 import { openDestination } from '@/lib/navigation';
 import { useTable } from '@/store/records';
 import { radius, size, spacing, useTheme } from '@/theme';

@@ -8,7 +8,7 @@ import type { Tables } from '@/lib/sync/records';
 
 const SERIES_LOOKAHEAD_DAYS = 56;
 
-export interface Conflict {
+interface Conflict {
   memberId: string;
   occurrence: Occurrence;
 }

@@ -76,7 +76,7 @@ export function buildNewEvent(options: {
 }
 
 /** The same rule, counted from newAnchorDate, without the fields that this date implies. */
-export function reanchorRule(
+function reanchorRule(
   rule: RecurrenceRule,
   anchorDate: string,
   newAnchorDate: string,

@@ -13,6 +13,8 @@ import {
   getOrderedWeekdays,
   getPhoneTimeZone,
 } from '@/lib/dates';
+import { joinDetails } from '@/lib/details';
+import { WORKDAYS } from '@/lib/weekdays';
 import type { AccentName } from '@/theme';
 
 export const CATEGORY_ACCENTS: Record<EventCategory, AccentName> = {
@@ -21,13 +23,8 @@ export const CATEGORY_ACCENTS: Record<EventCategory, AccentName> = {
   health: 'health',
 };
 
-export const WORKDAYS = [1, 2, 3, 4, 5];
 const ORDINAL_KEYS = { 1: 'first', 2: 'second', 3: 'third', 4: 'fourth', [-1]: 'last' } as const;
 const DAY_MINUTES = 24 * 60;
-
-export function joinDetails(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 /** "Tuesday, 12 January", with the year when it is not the current one. */
 export function formatLongDate(date: string): string {

@@ -3,12 +3,9 @@ import { useMemo } from 'react';
 import { getDayOccurrences } from './selectors';
 import type { Occurrence } from './types';
 
-import { getMemberAccent } from '@/components';
-import type { Member } from '@/lib/api/types';
 import { getPhoneTimeZone } from '@/lib/dates';
-import type { Table, Tables } from '@/lib/sync/records';
+import type { Tables } from '@/lib/sync/records';
 import { useTable } from '@/store/records';
-import type { ColorName } from '@/theme';
 
 /** The tables that the calendar's selectors read. Other changes render nothing. */
 export function useCalendarTables(): Tables {
@@ -26,14 +23,4 @@ export function useDayOccurrences(date: string): readonly Occurrence[] {
   const tables = useCalendarTables();
   const timeZone = getPhoneTimeZone();
   return useMemo(() => getDayOccurrences(tables, date, timeZone), [tables, date, timeZone]);
-}
-
-export function getAssignees(members: Table<'members'>, memberIds: readonly string[]): Member[] {
-  return memberIds.flatMap((id) => members.get(id) ?? []);
-}
-
-/** The first assignee's colour, or the primary colour for the whole family. */
-export function getOccurrenceColor(members: Table<'members'>, occurrence: Occurrence): ColorName {
-  const [assignee] = getAssignees(members, occurrence.assigneeIds);
-  return assignee ? getMemberAccent(assignee) : 'primary';
 }

@@ -1,10 +1,11 @@
-import { formatShortDate, formatZoneName, joinDetails } from './format';
+import { formatShortDate, formatZoneName } from './format';
 import { getSpanInZone } from './occurrences';
 import type { Occurrence } from './types';
 
 import { i18n } from '@/i18n';
 import { getInstant, getWallClock } from '@/lib/calendarDates';
 import { formatClockTime, getPhoneTimeZone } from '@/lib/dates';
+import { joinDetails } from '@/lib/details';
 
 function getStartInZone({ event, date, startDate }: Occurrence, time: string, timeZone: string) {
   if (!event) return getWallClock(getInstant(startDate, time, getPhoneTimeZone()), timeZone);

@@ -82,7 +82,7 @@ function getCandidateDates(rule: RecurrenceRule, anchorDate: string, range: Date
  * The dates in range that match rule, in order, counted from anchorDate in both directions.
  * It ignores recurrence_end_date. recurrence_weekdays must be in ascending order.
  */
-export function getRuleDates(rule: RecurrenceRule, anchorDate: string, range: DateRange): string[] {
+function getRuleDates(rule: RecurrenceRule, anchorDate: string, range: DateRange): string[] {
   return getCandidateDates(rule, anchorDate, range).filter(
     (date) => date >= range.fromDate && date <= range.toDate,
   );

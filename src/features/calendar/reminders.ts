@@ -1,4 +1,4 @@
-import { formatTimesOnDate, joinDetails } from './format';
+import { formatTimesOnDate } from './format';
 import { getSpanInZone, mayOverlap, padRange } from './occurrences';
 import { getFirstSpan, getOccurrenceDates, getOccurrenceInstants } from './recurrence';
 import { getEventDestination, involvesMember } from './selectors';
@@ -6,6 +6,7 @@ import type { CalendarEvent } from './types';
 
 import { addCalendarDays, getInstant, getWallClock, toLocalDate } from '@/lib/calendarDates';
 import { formatRelativeDay, getPhoneTimeZone } from '@/lib/dates';
+import { joinDetails } from '@/lib/details';
 import type { Reminder, ReminderContext, ReminderSource } from '@/lib/reminders/types';
 import { isParent } from '@/lib/roles';
 import { getRecords, getTable } from '@/lib/sync/records';

@@ -11,6 +11,7 @@ import type { Message, Thread } from './types';
 
 import { Card, Icon, Row, Sheet, Text } from '@/components';
 import { formatDate, formatTime } from '@/lib/dates';
+import { joinDetails } from '@/lib/details';
 import { askConfirmation } from '@/store/confirmation';
 import { useCurrentMember, useRecord } from '@/store/records';
 import { showToast } from '@/store/toast';
@@ -30,8 +31,10 @@ export function MessageSheet({ message, thread, onClose }: MessageSheetProps) {
   const isOwn = message.sender_id === member.id;
   const sentAt = new Date(message.sent_at);
   const urls = new Set(splitLinks(message.text).flatMap(({ url }) => url ?? []));
-  const details = [`${formatDate(sentAt, 'withYear')}, ${formatTime(sentAt)}`];
-  if (isOwn) details.push(isSent(message) ? receipt.label : t('sync.pending'));
+  const detail = joinDetails(
+    `${formatDate(sentAt, 'withYear')}, ${formatTime(sentAt)}`,
+    isOwn && (isSent(message) ? receipt.label : t('sync.pending')),
+  );
 
   async function handleCopy(): Promise<void> {
     onClose();
@@ -54,7 +57,7 @@ export function MessageSheet({ message, thread, onClose }: MessageSheetProps) {
       <Card isPadded>
         <Text numberOfLines={4}>{describeMessage(message)}</Text>
         <Text variant="detail" color="secondaryText">
-          {details.join(' · ')}
+          {detail}
         </Text>
       </Card>
       <Card>

@@ -1,4 +1,4 @@
-export interface TextSegment {
+interface TextSegment {
   text: string;
   /** Set for a link. Always http or https. */
   url?: string;

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { describeLog, formatPhoneTime, joinDetails } from './format';
+import { describeLog, formatPhoneTime } from './format';
 import { markDose, unmarkDose } from './mutations';
 import type { Dose, WallClock } from './types';
 
 import { Button, Checkbox, IconTile, Row, Text } from '@/components';
 import { getWallClock, toLocalDate } from '@/lib/calendarDates';
 import { formatClockTime, formatRelativeDay } from '@/lib/dates';
+import { joinDetails } from '@/lib/details';
 import { playHaptic } from '@/lib/haptics';
 import { openDestination } from '@/lib/navigation';
 import { isParent } from '@/lib/roles';

@@ -5,8 +5,8 @@ import { Disclaimer } from './Disclaimer';
 import { NextDoseRow } from './DoseRow';
 import { ItemSummary, SummaryLine } from './ItemSummary';
 import { EARLY_WINDOW_MINUTES, getCurrentDoses, getDoseKey, getPendingDoses } from './doses';
-import { describeLog, formatFamilyTime, joinDetails } from './format';
-import { useFamilyClock, useHealthTables } from './hooks';
+import { describeLog, formatFamilyTime } from './format';
+import { useHealthTables } from './hooks';
 import { markDose, reportDose, unmarkDose } from './mutations';
 import type { Dose, DoseLog } from './types';
 import { useOpenedDose } from './useOpenedDose';
@@ -25,9 +25,11 @@ import {
 } from '@/components';
 import { toLocalDate } from '@/lib/calendarDates';
 import { formatRelativeDay } from '@/lib/dates';
+import { joinDetails } from '@/lib/details';
 import type { ScreenProps } from '@/lib/navigation';
 import { isParent } from '@/lib/roles';
 import { askConfirmation } from '@/store/confirmation';
+import { useFamilyClock } from '@/store/familyClock';
 import { useCurrentMember, useFamily, useRecord, useTable } from '@/store/records';
 
 /** One dose: who gave it, or Mark Taken. Reminders open this screen. */

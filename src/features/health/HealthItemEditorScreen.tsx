@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Disclaimer } from './Disclaimer';
 import { AppointmentFields, MedicationFields, VaccinationFields } from './ItemFields';
-import { useFamilyClock } from './hooks';
 import {
   getItemValues,
   getNewItemValues,
@@ -30,6 +29,7 @@ import { ensureNotificationPermission } from '@/features/notifications/public';
 import { getPhoneTimeZone } from '@/lib/dates';
 import type { ScreenProps } from '@/lib/navigation';
 import { isParent } from '@/lib/roles';
+import { useFamilyClock } from '@/store/familyClock';
 import { createRecord, updateRecord } from '@/store/mutations';
 import { useCurrentMember, useRecord } from '@/store/records';
 

@@ -8,7 +8,7 @@ import { ItemSummary, SummaryLine } from './ItemSummary';
 import { getDoseHistory, getFirstCachedDate, getLatestLog, getStartDate } from './doseHistory';
 import { getDoseKey, isScheduledOn } from './doses';
 import { describeCourse, describeLog, describeSchedule, formatFamilyTime } from './format';
-import { useFamilyClock, useHealthTables } from './hooks';
+import { useHealthTables } from './hooks';
 import { getReminderOptions } from './itemForm';
 import { markDose } from './mutations';
 import type { HealthItem } from './types';
@@ -26,6 +26,7 @@ import { getWallClock, toLocalDate } from '@/lib/calendarDates';
 import { formatDate, formatRelativeDay } from '@/lib/dates';
 import type { ScreenProps } from '@/lib/navigation';
 import { isParent } from '@/lib/roles';
+import { useFamilyClock } from '@/store/familyClock';
 import { useHistory } from '@/store/history';
 import { useCurrentMember, useRecord, useTable } from '@/store/records';
 

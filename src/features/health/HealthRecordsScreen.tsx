@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Disclaimer } from './Disclaimer';
 import { describeItem } from './format';
-import { useAddItem, useFamilyClock } from './hooks';
+import { useAddItem } from './hooks';
 import { ITEM_ICONS } from './itemTypes';
 import { deleteHealthItem } from './mutations';
-import { getHealthMembers, groupItems } from './selectors';
+import { getHealthMembers } from './permissions';
+import { groupItems } from './selectors';
 import type { HealthItem } from './types';
 
 import {
@@ -22,6 +23,7 @@ import {
 } from '@/components';
 import { openDestination, type ScreenProps } from '@/lib/navigation';
 import { isParent } from '@/lib/roles';
+import { useFamilyClock } from '@/store/familyClock';
 import { useActiveMembers, useCurrentMember, useFamily, useRecords } from '@/store/records';
 
 export function HealthRecordsScreen({ route }: ScreenProps<'HealthRecords'>) {

@@ -6,20 +6,19 @@ import { Disclaimer } from './Disclaimer';
 import { DoseRow } from './DoseRow';
 import { getCurrentDoses, getDoseKey, getPendingDoses } from './doses';
 import { summarizeItems } from './format';
-import { useAddItem, useFamilyClock, useHealthTables, useNextDose } from './hooks';
+import { useAddItem, useHealthTables, useNextDose } from './hooks';
 import { ITEM_ICONS, ITEM_TYPES } from './itemTypes';
-import { countLimitedItems, getHealthMembers, groupItems } from './selectors';
+import { getHealthMembers } from './permissions';
+import { countLimitedItems, groupItems } from './selectors';
 import type { HealthItemType } from './types';
 
 import {
   Badge,
   Card,
-  Chip,
-  ChipScroller,
   EmptyState,
-  getMemberAccent,
   IconButton,
   IconTile,
+  MemberSelector,
   OptionSheet,
   Row,
   Screen,
@@ -32,6 +31,7 @@ import { formatClockTime } from '@/lib/dates';
 import type { ScreenProps } from '@/lib/navigation';
 import { isParent } from '@/lib/roles';
 import { hasCapacity, openSubscription } from '@/lib/tiers';
+import { useFamilyClock } from '@/store/familyClock';
 import { useActiveMembers, useCurrentMember, useFamily, useRecords } from '@/store/records';
 
 export function useHealthSummary(): string {
@@ -73,18 +73,11 @@ export function HealthScreen({ route }: ScreenProps<'Health'>) {
       actions={isParent(viewer) && <AddItemButton member={member} />}
       header={
         members.length > 1 && (
-          <ChipScroller>
-            {members.map((candidate) => (
-              <Chip
-                key={candidate.id}
-                label={candidate.display_name}
-                emoji={candidate.emoji}
-                color={getMemberAccent(candidate)}
-                isSelected={candidate.id === member.id}
-                onPress={() => navigation.navigate('Health', { memberId: candidate.id })}
-              />
-            ))}
-          </ChipScroller>
+          <MemberSelector
+            members={members}
+            value={member.id}
+            onChange={(memberId) => navigation.navigate('Health', { memberId })}
+          />
         )
       }
     >

@@ -16,37 +16,18 @@ import {
   ChipGroup,
   DateTimeButton,
   FieldGroup,
-  Icon,
   IconButton,
-  Row,
   SelectRow,
   SwitchRow,
 } from '@/components';
+import { DateTimeRow } from '@/components/forms/DateTimeRow';
+import { WeekdayPicker } from '@/components/forms/WeekdayPicker';
 import { addCalendarDays } from '@/lib/calendarDates';
-import { formatClockTime, formatWeekday, getOrderedWeekdays } from '@/lib/dates';
+import { formatClockTime } from '@/lib/dates';
 
 interface FieldsProps {
   control: Control<ItemValues>;
   today: string;
-}
-
-function DateTimeRow(props: {
-  mode: 'date' | 'time';
-  label: string;
-  value: string;
-  error?: string;
-  onChange(value: string): void;
-}) {
-  const { error, ...buttonProps } = props;
-  return (
-    <Row
-      title={props.label}
-      detail={error}
-      detailColor="error"
-      leading={<Icon name={props.mode === 'date' ? 'calendar-outline' : 'time-outline'} />}
-      trailingControl={<DateTimeButton {...buttonProps} />}
-    />
-  );
 }
 
 function ScheduleTimesField({ control }: Pick<FieldsProps, 'control'>) {
@@ -98,25 +79,9 @@ function WeekdaysField({ control }: Pick<FieldsProps, 'control'>) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'weekdays' });
 
-  function toggleWeekday(weekday: number): void {
-    const others = field.value.filter((selected) => selected !== weekday);
-    field.onChange(field.value.includes(weekday) ? others : [...others, weekday]);
-  }
-
   return (
     <FieldGroup label={t('health.editor.days')} error={fieldState.error?.message}>
-      <ChipGroup>
-        {getOrderedWeekdays().map((weekday) => (
-          <Chip
-            key={weekday}
-            role="checkbox"
-            label={formatWeekday(weekday, 'short')}
-            accessibilityLabel={formatWeekday(weekday, 'long')}
-            isSelected={field.value.includes(weekday)}
-            onPress={() => toggleWeekday(weekday)}
-          />
-        ))}
-      </ChipGroup>
+      <WeekdayPicker value={field.value} onChange={field.onChange} />
     </FieldGroup>
   );
 }

@@ -28,7 +28,7 @@ const COMPACT_SINGLE_TRIGGER_COUNT = 2;
 const TRIGGER_BUDGET = 40;
 const MINUTE_MS = 60_000;
 
-export interface DoseTrigger {
+interface DoseTrigger {
   item: HealthItem;
   time: string;
   /** Only a single trigger has a date. */
@@ -36,7 +36,7 @@ export interface DoseTrigger {
   trigger: ReminderTrigger;
 }
 
-export interface DoseTriggerContext {
+interface DoseTriggerContext {
   tables: Tables;
   now: Date;
   familyTimeZone: string;

@@ -4,6 +4,7 @@ import type { Dose, DoseLog, DoseReference, HealthItem, WallClock } from './type
 import { addCalendarDays, getIsoWeekday, getWallClock } from '@/lib/calendarDates';
 import { getRecords, getTable, type Tables } from '@/lib/sync/records';
 import { compareStrings } from '@/lib/text';
+import { compareTimestamps } from '@/lib/timestamps';
 
 /** A dose can be marked this long before its time without a confirmation. */
 export const EARLY_WINDOW_MINUTES = 60;
@@ -35,7 +36,7 @@ function getLogIndex(tables: Tables): ReadonlyMap<string, DoseLog[]> {
 }
 
 export function compareLogs(first: DoseLog, second: DoseLog): number {
-  return Date.parse(first.taken_at) - Date.parse(second.taken_at);
+  return compareTimestamps(first.taken_at, second.taken_at);
 }
 
 export function countMinutesBetween(start: WallClock, end: WallClock): number {

@@ -1,6 +1,5 @@
-import { joinDetails } from './format';
-
 import { formatClockTime } from '@/lib/dates';
+import { joinDetails } from '@/lib/details';
 import type { NotificationPresenter } from '@/lib/feature';
 import { getTable } from '@/lib/sync/records';
 

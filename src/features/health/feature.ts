@@ -4,8 +4,8 @@ import { HealthItemScreen } from './HealthItemScreen';
 import { HealthRecordsScreen } from './HealthRecordsScreen';
 import { HealthScreen, useHealthSummary } from './HealthScreen';
 import { duplicateDosePresenter } from './duplicateDosePresenter';
+import { canSeeHealth } from './permissions';
 import { appointmentReminderSource, doseReminderSource } from './reminders';
-import { canSeeHealth } from './selectors';
 import type { DoseReference, HealthItemType } from './types';
 
 import type { Feature } from '@/lib/feature';

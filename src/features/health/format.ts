@@ -11,10 +11,7 @@ import {
   getOrderedWeekdays,
   getPhoneTimeZone,
 } from '@/lib/dates';
-
-export function joinDetails(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
+import { joinDetails } from '@/lib/details';
 
 /** "02:00 your time" for a traveller, and null when the phone's clock matches the family's. */
 export function formatPhoneTime({ date, time }: WallClock, timeZone: string): string | null {
@@ -32,7 +29,7 @@ export function formatFamilyTime(clock: WallClock, timeZone: string): string {
 }
 
 /** "16 January", with the year when it is not today's. */
-export function formatDay(date: string, today: string): string {
+function formatDay(date: string, today: string): string {
   const isThisYear = date.slice(0, 4) === today.slice(0, 4);
   return formatDate(toLocalDate(date), isThisYear ? 'dayAndMonth' : 'withYear');
 }

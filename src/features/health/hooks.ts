@@ -4,11 +4,10 @@ import { type CurrentDose, getNextDose } from './doses';
 import { countLimitedItems } from './selectors';
 import type { HealthItemType } from './types';
 
-import { getWallClock } from '@/lib/calendarDates';
 import { openDestination } from '@/lib/navigation';
 import type { Tables } from '@/lib/sync/records';
 import { ensureCapacity } from '@/lib/tiers';
-import { useNow } from '@/lib/useNow';
+import { useFamilyClock } from '@/store/familyClock';
 import { useFamily, useRecords, useTable } from '@/store/records';
 
 /** The tables that doses derive from. Other collections' changes cause no render. */
@@ -16,12 +15,6 @@ export function useHealthTables(): Tables {
   const items = useTable('health-items');
   const logs = useTable('dose-logs');
   return useMemo(() => ({ 'health-items': items, 'dose-logs': logs }), [items, logs]);
-}
-
-export function useFamilyClock(): { now: Date; today: string; timeZone: string } {
-  const now = useNow();
-  const timeZone = useFamily().time_zone;
-  return { now, timeZone, today: getWallClock(now, timeZone).date };
 }
 
 export function useNextDose(): CurrentDose | null {

@@ -2,10 +2,11 @@ import type { TFunction } from 'i18next';
 import * as z from 'zod/mini';
 
 import { getScheduleTimes } from './doses';
-import { ALL_WEEKDAYS, type HealthItem, type HealthItemType } from './types';
+import type { HealthItem, HealthItemType } from './types';
 
 import { i18n } from '@/i18n';
 import { optionalText, requiredText } from '@/lib/validation';
+import { ALL_WEEKDAYS } from '@/lib/weekdays';
 
 export const MAX_SCHEDULE_TIME_COUNT = 12;
 const MAX_DETAILS_LENGTH = 2000;

@@ -16,6 +16,7 @@ import { formatClockTime } from '@/lib/dates';
 import type { Replica } from '@/lib/sync/Replica';
 import { getTable } from '@/lib/sync/records';
 import { askConfirmation } from '@/store/confirmation';
+import { deleteWithUndo } from '@/store/deleteWithUndo';
 import { createRecord, deleteRecord } from '@/store/mutations';
 import { getActiveReplica } from '@/store/session';
 import { showToast } from '@/store/toast';
@@ -100,6 +101,5 @@ export async function unmarkDose(dose: Dose, log: DoseLog, timeZone: string): Pr
 }
 
 export function deleteHealthItem(item: HealthItem): void {
-  const undoMessage = i18n.t('common.deleted', { name: item.name });
-  deleteRecord('health-items', item.id, { label: item.name, undoMessage });
+  deleteWithUndo('health-items', item.id, item.name);
 }

@@ -4,6 +4,7 @@ import { formatFamilyTime } from './format';
 
 import { getInstant, getWallClock, toLocalDate } from '@/lib/calendarDates';
 import { formatDate, getPhoneTimeZone } from '@/lib/dates';
+import { joinDetails } from '@/lib/details';
 import type { Reminder, ReminderContext, ReminderSource } from '@/lib/reminders/types';
 import { getRecords, getTable } from '@/lib/sync/records';
 
@@ -54,7 +55,7 @@ function getAppointmentReminders(context: ReminderContext): Reminder[] {
     if (timestamp <= now.getTime()) return [];
 
     const day = formatDate(toLocalDate(date), 'long');
-    const when = time ? `${day} · ${formatFamilyTime({ date, time }, family.time_zone)}` : day;
+    const when = joinDetails(day, time && formatFamilyTime({ date, time }, family.time_zone));
     return [
       {
         key: `appointment/${item.id}`,

@@ -23,5 +23,3 @@ export interface DoseReference {
   time: string;
   date?: string;
 }
-
-export const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];

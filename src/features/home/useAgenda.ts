@@ -3,12 +3,12 @@ import { useMemo } from 'react';
 import { type Occurrence, useDayOccurrences } from '@/features/calendar/public';
 import { useNextDose } from '@/features/health/public';
 import { getPendingRedemptions, type Redemption } from '@/features/rewards/public';
-import { getTodaysRoutines, type Routine, useFamilyToday } from '@/features/routines/public';
+import { getTodaysRoutines, type Routine } from '@/features/routines/public';
 import { getOpenTasks, getTasksAwaitingApproval, type Task } from '@/features/tasks/public';
 import { getLocalWallClock } from '@/lib/calendarDates';
 import { isParent } from '@/lib/roles';
-import { useNow } from '@/lib/useNow';
-import { useCurrentMember, useFamily, useRecords } from '@/store/records';
+import { useFamilyClock } from '@/store/familyClock';
+import { useCurrentMember, useRecords } from '@/store/records';
 
 /** What the signed-in member has on today. */
 export interface Agenda {
@@ -23,9 +23,8 @@ export interface Agenda {
 }
 
 export function useAgenda(): Agenda {
-  const now = useNow();
+  const { now, today, timeZone } = useFamilyClock();
   const member = useCurrentMember();
-  const timeZone = useFamily().time_zone;
   const { date } = getLocalWallClock(now);
   const occurrences = useDayOccurrences(date);
   const nextDose = useNextDose();
@@ -35,7 +34,7 @@ export function useAgenda(): Agenda {
 
   const routines = getTodaysRoutines(
     useRecords('routines'),
-    useFamilyToday(),
+    today,
     canApprove ? undefined : member.id,
   );
   const tasks = useMemo(

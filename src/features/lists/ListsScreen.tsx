@@ -6,8 +6,8 @@ import { ListRow } from './ListRow';
 import { canEditItems } from './permissions';
 
 import { EmptyState, Fab, getRecordId, GroupedList, Screen } from '@/components';
-import { compareStrings } from '@/lib/text';
 import { ensureCapacity } from '@/lib/tiers';
+import { compareByCreation } from '@/lib/timestamps';
 import { useCurrentMember, useFamily, useRecords, useTable } from '@/store/records';
 
 export function useListsSummary(): string {
@@ -31,9 +31,7 @@ export function ListsScreen() {
       (['shopping', 'household'] as const).map((kind) => ({
         key: kind,
         header: { title: t(`lists.sections.${kind}`) },
-        items: lists
-          .filter((list) => list.kind === kind)
-          .sort((first, second) => compareStrings(first.created_at, second.created_at)),
+        items: lists.filter((list) => list.kind === kind).sort(compareByCreation),
       })),
     [lists, t],
   );

@@ -5,8 +5,10 @@ import type { ParsedItem } from './quickEntry';
 import type { ItemSuggestion, List, ListItem } from './types';
 
 import { i18n } from '@/i18n';
+import { joinDetails } from '@/lib/details';
 import { deleteEffect, updateEffect } from '@/lib/sync/mutation';
-import { createRecord, deleteRecord, enqueueMutation } from '@/store/mutations';
+import { deleteWithUndo } from '@/store/deleteWithUndo';
+import { createRecord, enqueueMutation } from '@/store/mutations';
 import { usePreferences } from '@/store/preferences';
 import { getActiveReplica } from '@/store/session';
 import { showToast } from '@/store/toast';
@@ -22,7 +24,7 @@ function getUncheckBody() {
 }
 
 export function describeItem({ name, quantity }: ParsedItem): string {
-  return quantity ? `${name} · ${quantity}` : name;
+  return joinDetails(name, quantity);
 }
 
 export function addItems(
@@ -75,13 +77,11 @@ export function toggleItem(item: ListItem): void {
 }
 
 export function deleteItem(item: ListItem): void {
-  const undoMessage = i18n.t('common.deleted', { name: item.name });
-  deleteRecord('list-items', item.id, { label: item.name, undoMessage });
+  deleteWithUndo('list-items', item.id, item.name);
 }
 
 export function deleteList(list: List): void {
-  const undoMessage = i18n.t('common.deleted', { name: list.title });
-  deleteRecord('lists', list.id, { label: list.title, undoMessage });
+  deleteWithUndo('lists', list.id, list.title);
 }
 
 export function clearCheckedItems(list: List, checkedItems: readonly ListItem[]): void {

@@ -2,6 +2,7 @@ import { AISLES } from './aisles';
 import type { Aisle, ItemSuggestion, List, ListItem } from './types';
 
 import { compareStrings, foldText } from '@/lib/text';
+import { compareTimestamps } from '@/lib/timestamps';
 
 const MAX_SHOWN_SUGGESTION_COUNT = 12;
 
@@ -34,7 +35,7 @@ export function indexSuggestions(
 ): Map<string, ItemSuggestion> {
   const index = new Map<string, ItemSuggestion>();
   const oldestFirst = [...suggestions].sort((first, second) =>
-    compareStrings(first.last_used_at, second.last_used_at),
+    compareTimestamps(first.last_used_at, second.last_used_at),
   );
   for (const suggestion of oldestFirst) {
     const key = foldText(suggestion.name);

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { TransferOwnershipSheet } from './TransferOwnershipSheet';
 import { sendFamilyWrite } from './requests';
 import { isOwner } from './roles';
-import { describeTimeZone } from './selectors';
+import { describeTimeZone } from './timeZones';
 
 import { Card, Icon, Notice, Row, Screen } from '@/components';
 import { isParent } from '@/lib/roles';

@@ -1,28 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { updateFamily } from './requests';
-import { describeTimeZone, filterTimeZones } from './selectors';
+import { describeTimeZone, filterTimeZones } from './timeZones';
 
 import {
-  Card,
   EmptyState,
   ErrorState,
   GroupedList,
   Icon,
   Row,
   Screen,
+  SearchField,
   Skeleton,
   Text,
-  TextInput,
 } from '@/components';
 import { callApi } from '@/lib/api/client';
 import { getPhoneTimeZone } from '@/lib/dates';
 import { useOnlineAction } from '@/store/onlineAction';
 import { useFamily } from '@/store/records';
-import { spacing } from '@/theme';
 
 /** The names come from the server, which validates them: Hermes cannot list time zones. */
 function useTimeZoneNames() {
@@ -75,17 +72,11 @@ export function FamilyTimeZoneScreen() {
       title={t('members.family.timeZone')}
       isScrollable={false}
       header={
-        <Card>
-          <TextInput
-            label={t('members.family.searchTimeZone')}
-            placeholder={t('members.family.searchTimeZone')}
-            value={query}
-            onChangeText={setQuery}
-            autoCorrect={false}
-            returnKeyType="search"
-            style={styles.search}
-          />
-        </Card>
+        <SearchField
+          label={t('members.family.searchTimeZone')}
+          value={query}
+          onChangeText={setQuery}
+        />
       }
     >
       <GroupedList
@@ -102,5 +93,3 @@ export function FamilyTimeZoneScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ search: { paddingHorizontal: spacing.lg } });

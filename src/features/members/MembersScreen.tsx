@@ -20,6 +20,7 @@ import {
 } from '@/components';
 import type { Member } from '@/lib/api/types';
 import { formatDate } from '@/lib/dates';
+import { joinDetails } from '@/lib/details';
 import { isParent } from '@/lib/roles';
 import { ensureCapacity, getEffectiveTier } from '@/lib/tiers';
 import { useNow } from '@/lib/useNow';
@@ -138,15 +139,15 @@ function MemberRow({ member }: { member: Member }) {
   const navigation = useNavigation();
   const family = useFamily();
   const viewer = useCurrentMember();
-  const details = [
+  const detail = joinDetails(
     t(`members.roles.${member.role}`),
     isOwner(member, family) && t('members.owner'),
     member.role === 'child' && member.user_id === null && t('members.noLogin'),
-  ];
+  );
   return (
     <Row
       title={member.display_name}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={detail}
       recordId={member.id}
       leading={<Avatar member={member} size={40} />}
       trailing={member.id === viewer.id && <Badge label={t('members.you')} />}

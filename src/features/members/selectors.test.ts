@@ -1,13 +1,8 @@
 import { buildFamily, buildMember } from '../../../dev/testing/records';
 
 import { getAdjustablePermissions, getSelectableRoles, type Invite } from './roles';
-import {
-  describeTimeZone,
-  filterTimeZones,
-  groupMembers,
-  requiresTransfer,
-  selectOpenInvites,
-} from './selectors';
+import { groupMembers, requiresTransfer, selectOpenInvites } from './selectors';
+import { describeTimeZone, filterTimeZones } from './timeZones';
 
 const owner = buildMember();
 const family = buildFamily({ owner_user_id: owner.user_id! });

@@ -2,7 +2,7 @@ import { type Invite, isOwner } from './roles';
 
 import type { Family, Member, Role } from '@/lib/api/types';
 import { getRecords, getTable, type Tables } from '@/lib/sync/records';
-import { foldText } from '@/lib/text';
+import { compareTimestamps } from '@/lib/timestamps';
 
 const ROLES_BY_GROUP = {
   adults: ['parent', 'co_parent', 'adult'],
@@ -11,7 +11,7 @@ const ROLES_BY_GROUP = {
   pets: ['pet'],
 } satisfies Record<string, Role[]>;
 
-export type MemberGroup = keyof typeof ROLES_BY_GROUP;
+type MemberGroup = keyof typeof ROLES_BY_GROUP;
 
 /** One of the user's families, as its cache describes it. */
 export interface Membership {
@@ -38,7 +38,7 @@ export function isInviteOpen(invite: Invite, now: Date): boolean {
 export function selectOpenInvites(invites: readonly Invite[], now: Date): Invite[] {
   return invites
     .filter((invite) => isInviteOpen(invite, now))
-    .sort((first, second) => Date.parse(second.expires_at) - Date.parse(first.expires_at));
+    .sort((first, second) => compareTimestamps(second.expires_at, first.expires_at));
 }
 
 export function formatInviteCode(code: string): string {
@@ -57,15 +57,4 @@ export function selectMembership(tables: Tables, memberId: string): Membership |
 /** An owner cannot delete their account while the family has other members. */
 export function requiresTransfer({ family, member, activeMembers }: Membership): boolean {
   return isOwner(member, family) && activeMembers.length > 1;
-}
-
-/** "America/Argentina/Buenos_Aires" becomes Buenos Aires, in "America, Argentina". */
-export function describeTimeZone(name: string): { city: string; region: string } {
-  const parts = name.replace(/_/g, ' ').split('/');
-  return { city: parts.at(-1) ?? name, region: parts.slice(0, -1).join(', ') };
-}
-
-export function filterTimeZones(names: readonly string[], query: string): string[] {
-  const foldedQuery = foldText(query);
-  return names.filter((name) => foldText(name.replace(/_/g, ' ')).includes(foldedQuery));
 }

@@ -2,18 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { DraftNotice } from './DraftNotice';
 import { NoteCard } from './NoteCard';
 import { canWriteNotes } from './permissions';
 import { searchNotes, sortNotes } from './selectors';
 
-import { EmptyState, Fab, getRecordId, Icon, IconButton, Screen, TextInput } from '@/components';
+import { EmptyState, Fab, getRecordId, Screen, SearchField } from '@/components';
 import { usePullToRefresh } from '@/components/usePullToRefresh';
 import { useNow } from '@/lib/useNow';
 import { useCurrentMember, useRecords } from '@/store/records';
-import { createStyles, radius, size, spacing } from '@/theme';
+import { size, spacing } from '@/theme';
 
 export function useNotesSummary(): string {
   const { t } = useTranslation();
@@ -23,7 +23,6 @@ export function useNotesSummary(): string {
 
 export function NotesScreen() {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const refreshControl = usePullToRefresh();
   const now = useNow();
@@ -37,29 +36,6 @@ export function NotesScreen() {
     label: t('notes.newNote'),
     onPress: () => navigation.navigate('NoteEditor', {}),
   };
-
-  const searchBar = (
-    <View style={styles.searchBar}>
-      <Icon name="search" size={20} />
-      <TextInput
-        label={t('notes.search')}
-        placeholder={t('notes.search')}
-        value={query}
-        onChangeText={setQuery}
-        returnKeyType="search"
-        autoCorrect={false}
-        style={styles.searchInput}
-      />
-      {query !== '' && (
-        <IconButton
-          icon="close-circle"
-          variant="plain"
-          label={t('notes.clearSearch')}
-          onPress={() => setQuery('')}
-        />
-      )}
-    </View>
-  );
 
   const empty = hasNotes ? (
     <EmptyState
@@ -85,7 +61,9 @@ export function NotesScreen() {
       header={
         <>
           {canWrite && <DraftNotice />}
-          {hasNotes && searchBar}
+          {hasNotes && (
+            <SearchField label={t('notes.search')} value={query} onChangeText={setQuery} />
+          )}
         </>
       }
       fab={canWrite && hasNotes && <Fab {...newNoteAction} />}
@@ -106,19 +84,10 @@ export function NotesScreen() {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  searchBar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingLeft: spacing.lg,
-    borderRadius: radius.round,
-    backgroundColor: colors.surface,
-  },
-  searchInput: { flex: 1 },
+const styles = StyleSheet.create({
   content: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
     paddingBottom: size.floatingButtonClearance,
   },
-}));
+});

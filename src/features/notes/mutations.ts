@@ -1,9 +1,9 @@
 import { getNoteFields, type NoteValues } from './form';
 import type { Note } from './types';
 
-import { i18n } from '@/i18n';
 import { updateEffect } from '@/lib/sync/mutation';
-import { createRecord, deleteRecord, updateRecord } from '@/store/mutations';
+import { deleteWithUndo } from '@/store/deleteWithUndo';
+import { createRecord, updateRecord } from '@/store/mutations';
 
 export function getFullText({ title, body }: Pick<Note, 'title' | 'body'>): string {
   return body ? `${title}\n\n${body}` : title;
@@ -32,6 +32,5 @@ export function togglePinned(note: Note): void {
 }
 
 export function deleteNote(note: Note): void {
-  const undoMessage = i18n.t('common.deleted', { name: note.title });
-  deleteRecord('notes', note.id, { label: note.title, undoMessage });
+  deleteWithUndo('notes', note.id, note.title);
 }

@@ -1,9 +1,6 @@
 import type { Note, Visibility } from './types';
 
-import { foldText } from '@/lib/text';
-
-// A record keeps its identity until it changes, so each note is folded once.
-const foldedTexts = new WeakMap<Note, string>();
+import { filterRecords } from '@/features/search/searchIndex';
 
 export function getVisibility(note: Note): Visibility {
   if (note.is_family_visible) return 'family';
@@ -22,14 +19,7 @@ export function sortNotes(notes: readonly Note[]): Note[] {
     .map(({ note }) => note);
 }
 
-function getFoldedText(note: Note): string {
-  const text = foldedTexts.get(note) ?? foldText(`${note.title}\n${note.body}`);
-  foldedTexts.set(note, text);
-  return text;
-}
-
 /** The notes whose title or text holds every word of query, ignoring case and accents. */
 export function searchNotes(notes: readonly Note[], query: string): readonly Note[] {
-  const words = foldText(query).split(/\s+/).filter(Boolean);
-  return notes.filter((note) => words.every((word) => getFoldedText(note).includes(word)));
+  return filterRecords('notes', notes, query);
 }

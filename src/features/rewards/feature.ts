@@ -1,7 +1,7 @@
 import { PointsAdjustmentScreen } from './PointsAdjustmentScreen';
 import { RewardEditorScreen } from './RewardEditorScreen';
 import { RewardsScreen, useRewardsSummary } from './RewardsScreen';
-import { notificationPresenters } from './notifications';
+import { notificationPresenters } from './notificationPresenters';
 
 import type { Feature } from '@/lib/feature';
 import { isHouseholdMember } from '@/lib/roles';

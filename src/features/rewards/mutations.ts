@@ -8,6 +8,7 @@ import { playHaptic } from '@/lib/haptics';
 import { isParent } from '@/lib/roles';
 import { type Effect, insertEffect, updateEffect } from '@/lib/sync/mutation';
 import { getTable } from '@/lib/sync/records';
+import { deleteWithUndo } from '@/store/deleteWithUndo';
 import { deleteRecord, enqueueMutation } from '@/store/mutations';
 import { getActiveReplica } from '@/store/session';
 import { showToast } from '@/store/toast';
@@ -106,8 +107,7 @@ export function withdrawRedemption(redemption: Redemption): void {
 }
 
 export function deleteReward(reward: Reward): void {
-  const undoMessage = i18n.t('common.deleted', { name: reward.name });
-  deleteRecord('rewards', reward.id, { label: reward.name, undoMessage });
+  deleteWithUndo('rewards', reward.id, reward.name);
 }
 
 export function adjustBalance(member: Member, amount: number, reason: string): void {

@@ -9,5 +9,5 @@ export {
   getEarningMembers,
   getPendingRedemptions,
 } from './selectors';
-export { MAX_POINTS, type Redemption, type Reward } from './types';
+export { MAX_POINTS, type Redemption } from './types';
 export { useOlderRecords } from './useOlderRecords';

@@ -3,6 +3,7 @@ import type { PointTransaction, Redemption, Reward } from './types';
 import type { Member } from '@/lib/api/types';
 import { isHouseholdMember } from '@/lib/roles';
 import { compareStrings } from '@/lib/text';
+import { compareByCreation } from '@/lib/timestamps';
 
 export interface HistoryEntry {
   id: string;
@@ -37,9 +38,7 @@ export function findNextReward(rewards: readonly Reward[], member: Member): Rewa
 
 /** Oldest first. */
 export function getPendingRedemptions(redemptions: readonly Redemption[]): Redemption[] {
-  return redemptions
-    .filter(({ status }) => status === 'pending')
-    .sort((first, second) => Date.parse(first.created_at) - Date.parse(second.created_at));
+  return redemptions.filter(({ status }) => status === 'pending').sort(compareByCreation);
 }
 
 /** Keyed by source, because a queued write's transaction and the server's have different ids. */

@@ -1,17 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
 import { StepChecklist } from './StepChecklist';
-import { useFamilyToday } from './hooks';
 import type { Routine } from './types';
 
 import { Icon, Text, Touchable } from '@/components';
 import { PointsBadge } from '@/features/rewards/public';
 import { openDestination } from '@/lib/navigation';
+import { useFamilyClock } from '@/store/familyClock';
 import { size, spacing } from '@/theme';
 
 /** Today's checkable steps, under a heading that opens the routine. */
 export function RoutineCard({ routine }: { routine: Routine }) {
-  const today = useFamilyToday();
+  const { today } = useFamilyClock();
   return (
     <View>
       <Touchable

@@ -5,34 +5,33 @@ import { Controller, useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { StepFields } from './StepFields';
-import { WeekdayPicker } from './WeekdayPicker';
 import {
   createStep,
   getTemplateValues,
   routineSchema,
   type RoutineValues,
   TEMPLATES,
-  toFormValues,
-  toRoutineFields,
+  getFormValues,
+  getRoutineFields,
 } from './form';
 import { deleteRoutine } from './mutations';
-import { EVERY_DAY, type Routine } from './types';
+import type { Routine } from './types';
 
 import {
   Card,
   Chip,
   ChipScroller,
-  DateTimeButton,
   EditorScreen,
   FieldGroup,
   MemberSelector,
   MissingRecordScreen,
-  Row,
   SectionHeader,
   SwitchRow,
   TextField,
   useZodForm,
 } from '@/components';
+import { DateTimeRow } from '@/components/forms/DateTimeRow';
+import { WeekdayPicker } from '@/components/forms/WeekdayPicker';
 import {
   ensureNotificationPermission,
   NotificationPermissionNotice,
@@ -40,6 +39,7 @@ import {
 import { getEarningMembers, PointsField } from '@/features/rewards/public';
 import type { ScreenProps } from '@/lib/navigation';
 import { ensureCapacity } from '@/lib/tiers';
+import { ALL_WEEKDAYS } from '@/lib/weekdays';
 import { createRecord, updateRecord } from '@/store/mutations';
 import { useActiveMembers, useFamily, useRecord, useRecords } from '@/store/records';
 
@@ -57,7 +57,7 @@ export function RoutineEditorScreen({ route }: ScreenProps<'RoutineEditor'>) {
           id: randomUUID(),
           name: '',
           assignee_id: (members.find(({ id }) => id === assigneeId) ?? members[0])?.id ?? null,
-          weekdays: EVERY_DAY,
+          weekdays: ALL_WEEKDAYS,
           steps: [createStep()],
           points: DEFAULT_POINTS,
           reminder_time: null,
@@ -73,7 +73,7 @@ function RoutineEditor({ routine, isNew }: { routine: Routine; isNew: boolean })
   const family = useFamily();
   const routineCount = useRecords('routines').length;
   const members = getEarningMembers(useActiveMembers());
-  const form = useZodForm(routineSchema, toFormValues(routine));
+  const form = useZodForm(routineSchema, getFormValues(routine));
   const isDeleted = useRef(false);
 
   function applyTemplate(template: (typeof TEMPLATES)[number]): void {
@@ -83,7 +83,7 @@ function RoutineEditor({ routine, isNew }: { routine: Routine; isNew: boolean })
 
   function handleSave(values: RoutineValues): boolean {
     if (isNew && !ensureCapacity(family, 'routines', routineCount)) return false;
-    const fields = toRoutineFields(values);
+    const fields = getRoutineFields(values);
     if (isNew) createRecord('routines', { ...routine, ...fields }, { label: fields.name });
     else updateRecord('routines', routine, fields, { label: fields.name });
     return true;
@@ -170,16 +170,11 @@ function ReminderFields({ form }: { form: UseFormReturn<RoutineValues> }) {
           onChange={handleSwitch}
         />
         {field.value !== null && (
-          <Row
-            title={t('routines.reminderTime')}
-            trailing={
-              <DateTimeButton
-                mode="time"
-                label={t('routines.reminderTime')}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            }
+          <DateTimeRow
+            mode="time"
+            label={t('routines.reminderTime')}
+            value={field.value}
+            onChange={field.onChange}
           />
         )}
       </Card>

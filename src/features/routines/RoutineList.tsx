@@ -2,30 +2,19 @@ import { useTranslation } from 'react-i18next';
 
 import { RoutineCard } from './RoutineCard';
 import { RoutineRow } from './RoutineRow';
-import { useFamilyToday } from './hooks';
 import { getTodaysRoutines, sortRoutines } from './selectors';
+import { useOpenRoutineEditor } from './useOpenRoutineEditor';
 
 import { EmptyState, getRecordId, GroupedList } from '@/components';
-import { openDestination } from '@/lib/navigation';
 import { isParent } from '@/lib/roles';
-import { ensureCapacity } from '@/lib/tiers';
-import { useCurrentMember, useFamily, useRecords } from '@/store/records';
-
-/** Returns a function that opens the editor, or the Subscription screen at the tier's limit. */
-export function useOpenRoutineEditor(assigneeId: string | null): () => void {
-  const family = useFamily();
-  const routineCount = useRecords('routines').length;
-  return () => {
-    if (!ensureCapacity(family, 'routines', routineCount)) return;
-    openDestination({ name: 'RoutineEditor', params: { assigneeId: assigneeId ?? undefined } });
-  };
-}
+import { useFamilyClock } from '@/store/familyClock';
+import { useCurrentMember, useRecords } from '@/store/records';
 
 /** The member's own routines of today as cards, and all others as rows. */
 export function RoutineList({ assigneeId }: { assigneeId: string | null }) {
   const { t } = useTranslation();
   const member = useCurrentMember();
-  const today = useFamilyToday();
+  const { today } = useFamilyClock();
   const openEditor = useOpenRoutineEditor(assigneeId);
   const routines = sortRoutines(useRecords('routines')).filter(
     (routine) => assigneeId === null || routine.assignee_id === assigneeId,

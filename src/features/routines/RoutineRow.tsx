@@ -2,14 +2,15 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useFamilyToday, useRun } from './hooks';
-import { describeWeekdays } from './schedule';
+import { describeWeekdays } from './descriptions';
+import { useRun } from './hooks';
 import { countCheckedSteps, isScheduledOn } from './selectors';
 import type { Routine } from './types';
 
 import { Avatar, IconTile, ProgressBar, Row, Text } from '@/components';
 import { PointsBadge } from '@/features/rewards/public';
 import { openDestination } from '@/lib/navigation';
+import { useFamilyClock } from '@/store/familyClock';
 import { useRecord } from '@/store/records';
 import { spacing } from '@/theme';
 
@@ -22,7 +23,7 @@ interface RoutineRowProps {
 /** For a Card: today's progress, or the weekdays when the routine is not scheduled today. */
 export const RoutineRow = memo(function RoutineRow({ routine, showsBalance }: RoutineRowProps) {
   const { t } = useTranslation();
-  const today = useFamilyToday();
+  const { today } = useFamilyClock();
   const assignee = useRecord('members', routine.assignee_id);
   const done = countCheckedSteps(routine, useRun(routine.id, today));
   const total = routine.steps.length;

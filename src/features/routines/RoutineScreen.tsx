@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StepChecklist } from './StepChecklist';
 import { WeekStrip } from './WeekStrip';
-import { useFamilyToday } from './hooks';
-import { describeWeekdays } from './schedule';
+import { describeWeekdays } from './descriptions';
 import { getRunsByDate, getStreak, isScheduledOn } from './selectors';
 import type { Routine } from './types';
 
@@ -23,8 +22,10 @@ import {
 import { PointsBadge } from '@/features/rewards/public';
 import { toLocalDate } from '@/lib/calendarDates';
 import { formatClockTime, formatRelativeDay } from '@/lib/dates';
+import { joinDetails } from '@/lib/details';
 import type { ScreenProps } from '@/lib/navigation';
 import { isParent } from '@/lib/roles';
+import { useFamilyClock } from '@/store/familyClock';
 import { useCurrentMember, useRecord, useRecords } from '@/store/records';
 
 export function RoutineScreen({ route }: ScreenProps<'Routine'>) {
@@ -37,16 +38,16 @@ function RoutineDetail({ routine }: { routine: Routine }) {
   const navigation = useNavigation();
   const canManage = isParent(useCurrentMember());
   const assignee = useRecord('members', routine.assignee_id);
-  const today = useFamilyToday();
+  const { today } = useFamilyClock();
   // Null follows today, also past midnight.
   const [pastDate, setPastDate] = useState<string | null>(null);
   const date = pastDate ?? today;
   const runsByDate = getRunsByDate(useRecords('routine-runs'), routine.id);
   const streak = getStreak(routine, runsByDate, today);
-  const schedule = [
+  const schedule = joinDetails(
     describeWeekdays(routine, t),
     routine.reminder_time && formatClockTime(routine.reminder_time),
-  ];
+  );
 
   function getReadOnlyReason(): string | undefined {
     if (!assignee) return t('routines.unassignedNotice');
@@ -72,7 +73,7 @@ function RoutineDetail({ routine }: { routine: Routine }) {
       <Card>
         <Row
           title={assignee?.display_name ?? t('routines.unassigned')}
-          detail={schedule.filter(Boolean).join(' · ')}
+          detail={schedule}
           recordId={routine.id}
           leading={assignee && <Avatar member={assignee} size={44} />}
           trailing={

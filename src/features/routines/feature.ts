@@ -1,6 +1,6 @@
 import { RoutineEditorScreen } from './RoutineEditorScreen';
 import { RoutineScreen } from './RoutineScreen';
-import { routineReminders } from './reminders';
+import { routineReminderSource } from './reminders';
 
 import type { Feature } from '@/lib/feature';
 
@@ -15,5 +15,5 @@ declare module '@/lib/navigation' {
 export const routinesFeature: Feature = {
   screens: { Routine: RoutineScreen },
   editors: { RoutineEditor: RoutineEditorScreen },
-  reminderSources: [routineReminders],
+  reminderSources: [routineReminderSource],
 };

@@ -2,12 +2,13 @@ import { randomUUID } from 'expo-crypto';
 import type { TFunction } from 'i18next';
 import * as z from 'zod/mini';
 
-import { EVERY_DAY, type Routine, type RoutineStep, WORKING_DAYS } from './types';
+import type { Routine, RoutineStep } from './types';
 
 import { MAX_POINTS } from '@/features/rewards/public';
 import { i18n } from '@/i18n';
 import { parseDecimal } from '@/lib/text';
 import { integerText, MAX_TITLE_LENGTH, optionalText, requiredText } from '@/lib/validation';
+import { ALL_WEEKDAYS, WORKDAYS } from '@/lib/weekdays';
 
 export const routineSchema = z.object({
   name: requiredText(),
@@ -28,9 +29,9 @@ export const routineSchema = z.object({
 export type RoutineValues = z.infer<typeof routineSchema>;
 
 export const TEMPLATES = [
-  { name: 'morning', emoji: '☀️', weekdays: WORKING_DAYS },
-  { name: 'bedtime', emoji: '🌙', weekdays: EVERY_DAY },
-  { name: 'homework', emoji: '📚', weekdays: WORKING_DAYS },
+  { name: 'morning', emoji: '☀️', weekdays: WORKDAYS },
+  { name: 'bedtime', emoji: '🌙', weekdays: ALL_WEEKDAYS },
+  { name: 'homework', emoji: '📚', weekdays: WORKDAYS },
 ] as const;
 
 export function createStep(title: string = ''): RoutineStep {
@@ -46,17 +47,16 @@ export function getTemplateValues({ name, weekdays }: (typeof TEMPLATES)[number]
   };
 }
 
-export function toFormValues(routine: Routine): RoutineValues {
+export function getFormValues(routine: Routine): RoutineValues {
   const { name, weekdays, steps, reminder_time } = routine;
   const points = String(routine.points);
   return { name, weekdays, steps, reminder_time, points, assignee_id: routine.assignee_id ?? '' };
 }
 
 /** Steps that were left blank are dropped. */
-export function toRoutineFields(values: RoutineValues) {
+export function getRoutineFields(values: RoutineValues) {
   return {
     ...values,
-    weekdays: EVERY_DAY.filter((weekday) => values.weekdays.includes(weekday)),
     steps: values.steps.filter(({ title }) => title !== ''),
     points: parseDecimal(values.points) ?? 0,
   };

@@ -4,11 +4,11 @@ import { applyStep, findRun } from './selectors';
 import type { Routine, RoutineStep } from './types';
 
 import { buildTransactionEffects } from '@/features/rewards/public';
-import { i18n } from '@/i18n';
 import { playHaptic } from '@/lib/haptics';
 import { insertEffect, updateEffect } from '@/lib/sync/mutation';
 import { getRecords } from '@/lib/sync/records';
-import { deleteRecord, enqueueMutation } from '@/store/mutations';
+import { deleteWithUndo } from '@/store/deleteWithUndo';
+import { enqueueMutation } from '@/store/mutations';
 import { getActiveReplica } from '@/store/session';
 
 export function setStep(routine: Routine, date: string, step: RoutineStep, checked: boolean): void {
@@ -51,6 +51,5 @@ export function setStep(routine: Routine, date: string, step: RoutineStep, check
 }
 
 export function deleteRoutine(routine: Routine): void {
-  const undoMessage = i18n.t('common.deleted', { name: routine.name });
-  deleteRecord('routines', routine.id, { label: routine.name, undoMessage });
+  deleteWithUndo('routines', routine.id, routine.name);
 }

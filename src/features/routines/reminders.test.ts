@@ -1,7 +1,7 @@
 import { buildRoutine, buildRun } from '@dev/testing/points';
 import { buildFamily, buildMember, buildTables } from '@dev/testing/records';
 
-import { routineReminders } from './reminders';
+import { routineReminderSource } from './reminders';
 import type { RoutineRun } from './types';
 
 import { i18n } from '@/i18n';
@@ -13,7 +13,7 @@ const child = buildMember({ id: 'child', role: 'child' });
 /** For a routine at 07:30 on Saturdays and Sundays, early on Saturday, 24 October 2026. */
 function getReminderTimes(member: Member, assignee: Member, runs: RoutineRun[] = []): string[] {
   const routine = buildRoutine({ weekdays: [6, 7], reminder_time: '07:30:00' });
-  const reminders = routineReminders.getReminders({
+  const reminders = routineReminderSource.getReminders({
     tables: buildTables({ routines: [routine], 'routine-runs': runs, members: [parent, assignee] }),
     family: buildFamily(),
     member,

@@ -9,7 +9,7 @@ import { getRecords, getTable } from '@/lib/sync/records';
 const DAY_COUNT = 8;
 
 /** Reminds the assignee, or the parents when the assignee has no login. */
-export const routineReminders: ReminderSource = {
+export const routineReminderSource: ReminderSource = {
   collections: ['routines', 'routine-runs'],
   getReminders({ tables, family, member, now, t }) {
     const today = getWallClock(now, family.time_zone).date;

@@ -2,6 +2,7 @@ import type { Routine, RoutineRun } from './types';
 
 import { addCalendarDays, getIsoWeekday } from '@/lib/calendarDates';
 import { compareStrings } from '@/lib/text';
+import { compareByCreation } from '@/lib/timestamps';
 
 export function isScheduledOn(routine: Routine, date: string): boolean {
   return routine.weekdays.includes(getIsoWeekday(date));
@@ -10,9 +11,7 @@ export function isScheduledOn(routine: Routine, date: string): boolean {
 /** In the order in which they were created. */
 export function sortRoutines(routines: readonly Routine[]): Routine[] {
   return [...routines].sort(
-    (first, second) =>
-      Date.parse(first.created_at) - Date.parse(second.created_at) ||
-      compareStrings(first.id, second.id),
+    (first, second) => compareByCreation(first, second) || compareStrings(first.id, second.id),
   );
 }
 

@@ -2,13 +2,15 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
 import { isPhoneNumber } from './contactLinks';
-import { buildNewRecordFields, deleteSchoolRecord } from './mutations';
+import { buildNewRecordFields } from './mutations';
 import { useEditedRecord } from './useEditedRecord';
 
 import { Card, EditorScreen, MissingRecordScreen, TextField, useZodForm } from '@/components';
 import { i18n } from '@/i18n';
+import { joinDetails } from '@/lib/details';
 import type { ScreenProps } from '@/lib/navigation';
 import { MAX_TITLE_LENGTH, optionalText, requiredText } from '@/lib/validation';
+import { deleteWithUndo } from '@/store/deleteWithUndo';
 import { createRecord, updateRecord } from '@/store/mutations';
 
 const schema = z.object({
@@ -33,9 +35,7 @@ export function ContactEditorScreen({ route }: ScreenProps<'SchoolContactEditor'
   if (!isAvailable) return <MissingRecordScreen />;
 
   function saveContact(values: z.infer<typeof schema>): void {
-    const options = {
-      label: [values.name, values.phone, values.email].filter(Boolean).join(' · '),
-    };
+    const options = { label: joinDetails(values.name, values.phone, values.email) };
     if (contact) return updateRecord('school-contacts', contact, values, options);
     const { id, child_id } = buildNewRecordFields(route.params.childId);
     createRecord('school-contacts', { id, child_id, ...values }, options);
@@ -49,7 +49,7 @@ export function ContactEditorScreen({ route }: ScreenProps<'SchoolContactEditor'
       deleteAction={
         contact && {
           label: t('common.delete'),
-          onDelete: () => deleteSchoolRecord('school-contacts', contact.id, contact.name),
+          onDelete: () => deleteWithUndo('school-contacts', contact.id, contact.name),
         }
       }
     >

@@ -4,23 +4,16 @@ import { View } from 'react-native';
 import * as z from 'zod/mini';
 
 import { SubjectChips } from './SubjectChips';
-import { useSchoolClock } from './hooks';
-import { buildNewRecordFields, deleteSchoolRecord } from './mutations';
+import { buildNewRecordFields } from './mutations';
 import { MAX_SUBJECT_LENGTH } from './types';
 import { useEditedRecord } from './useEditedRecord';
 
-import {
-  Card,
-  DateTimeButton,
-  EditorScreen,
-  Icon,
-  MissingRecordScreen,
-  Row,
-  TextField,
-  useZodForm,
-} from '@/components';
+import { Card, EditorScreen, MissingRecordScreen, TextField, useZodForm } from '@/components';
+import { DateTimeRow } from '@/components/forms/DateTimeRow';
 import type { ScreenProps } from '@/lib/navigation';
 import { optionalText, requiredText } from '@/lib/validation';
+import { deleteWithUndo } from '@/store/deleteWithUndo';
+import { useFamilyClock } from '@/store/familyClock';
 import { createRecord, updateRecord } from '@/store/mutations';
 
 const schema = z.object({
@@ -34,7 +27,7 @@ export function GradeEditorScreen({ route }: ScreenProps<'GradeEditor'>) {
   const { childId } = route.params;
   const { t } = useTranslation();
   const { record: grade, isAvailable } = useEditedRecord('grades', route.params);
-  const today = useSchoolClock().date;
+  const { today } = useFamilyClock();
   const form = useZodForm(schema, grade ?? { subject: '', value: '', graded_on: today, note: '' });
   const { control } = form;
   const subject = useWatch({ control, name: 'subject' });
@@ -60,8 +53,7 @@ export function GradeEditorScreen({ route }: ScreenProps<'GradeEditor'>) {
       deleteAction={
         grade && {
           label: t('common.delete'),
-          onDelete: () =>
-            deleteSchoolRecord('grades', grade.id, `${grade.subject} · ${grade.value}`),
+          onDelete: () => deleteWithUndo('grades', grade.id, `${grade.subject} · ${grade.value}`),
         }
       }
     >
@@ -87,17 +79,11 @@ export function GradeEditorScreen({ route }: ScreenProps<'GradeEditor'>) {
           placeholder={t('school.grades.valuePlaceholder')}
           autoCorrect={false}
         />
-        <Row
-          title={t('school.grades.date')}
-          leading={<Icon name="calendar-outline" />}
-          trailingControl={
-            <DateTimeButton
-              mode="date"
-              label={t('school.grades.date')}
-              value={gradedOn.value}
-              onChange={gradedOn.onChange}
-            />
-          }
+        <DateTimeRow
+          mode="date"
+          label={t('school.grades.date')}
+          value={gradedOn.value}
+          onChange={gradedOn.onChange}
         />
         <TextField
           control={control}

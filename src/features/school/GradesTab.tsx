@@ -6,7 +6,6 @@ import { EmptyTab } from './EmptyTab';
 import { TrendChart } from './TrendChart';
 import { groupGrades, type SubjectGrades } from './grades';
 import { useChildRecords, useSubjects } from './hooks';
-import { deleteSchoolRecord } from './mutations';
 import { getSubjectAccent } from './subjects';
 import type { Grade, SchoolTabProps } from './types';
 
@@ -14,6 +13,7 @@ import { Badge, getRecordId, GroupedList, Row, SwipeToDelete, Text } from '@/com
 import { toLocalDate } from '@/lib/calendarDates';
 import { formatDate } from '@/lib/dates';
 import { openDestination } from '@/lib/navigation';
+import { deleteWithUndo } from '@/store/deleteWithUndo';
 import { type AccentName, radius, spacing, useTheme } from '@/theme';
 
 const MAX_CHART_VALUE_COUNT = 8;
@@ -81,8 +81,7 @@ const GradeRow = memo(function GradeRow(props: {
   const { tints } = useTheme();
   const date = formatDate(toLocalDate(grade.graded_on), 'withYear');
   const params = { childId: grade.child_id, recordId: grade.id };
-  const deleteGrade = () =>
-    deleteSchoolRecord('grades', grade.id, `${grade.subject} · ${grade.value}`);
+  const deleteGrade = () => deleteWithUndo('grades', grade.id, `${grade.subject} · ${grade.value}`);
   return (
     <SwipeToDelete recordId={grade.id} onDelete={canEdit ? deleteGrade : undefined}>
       <Row

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useChildRecords, useSchoolClock, useSubjects } from './hooks';
+import { useChildRecords, useSubjects } from './hooks';
 import { getSubjectAccent } from './subjects';
 import { getDayPeriods, getPeriodSlot } from './timetable';
 
 import { Badge, Card, IconTile, Row } from '@/components';
 import { formatClockTime } from '@/lib/dates';
 import { openDestination } from '@/lib/navigation';
+import { useFamilyClock } from '@/store/familyClock';
 import { useCurrentMember, useRecord } from '@/store/records';
 import { spacing } from '@/theme';
 
@@ -17,7 +18,7 @@ export function LessonsTodayCard({ childId }: { childId: string }) {
   const isOwn = useCurrentMember().id === childId;
   const name = useRecord('members', childId)?.display_name;
   const subjects = useSubjects(childId);
-  const { weekday } = useSchoolClock();
+  const { weekday } = useFamilyClock();
   const periods = getDayPeriods(useChildRecords('school-periods', childId), weekday);
   const [first, last] = [periods[0], periods[periods.length - 1]];
   if (!first || !last) return null;

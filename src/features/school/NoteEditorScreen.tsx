@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
-import { buildNewRecordFields, deleteSchoolRecord } from './mutations';
+import { buildNewRecordFields } from './mutations';
 import { useEditedRecord } from './useEditedRecord';
 
 import { Card, EditorScreen, MissingRecordScreen, TextField, useZodForm } from '@/components';
 import type { ScreenProps } from '@/lib/navigation';
 import { optionalText, requiredText } from '@/lib/validation';
+import { deleteWithUndo } from '@/store/deleteWithUndo';
 import { createRecord, updateRecord } from '@/store/mutations';
 
 const schema = z.object({ title: requiredText(), body: optionalText(5000) });
@@ -32,7 +33,7 @@ export function NoteEditorScreen({ route }: ScreenProps<'SchoolNoteEditor'>) {
       deleteAction={
         note && {
           label: t('common.delete'),
-          onDelete: () => deleteSchoolRecord('school-notes', note.id, note.title),
+          onDelete: () => deleteWithUndo('school-notes', note.id, note.title),
         }
       }
     >

@@ -8,11 +8,12 @@ import type { SchoolNote, SchoolTabProps } from './types';
 import { getRecordId, GroupedList, Row, Text } from '@/components';
 import { formatDate } from '@/lib/dates';
 import { openDestination } from '@/lib/navigation';
+import { compareByCreation } from '@/lib/timestamps';
 import { spacing } from '@/theme';
 
 export function NotesTab(props: SchoolTabProps) {
-  const notes = [...useChildRecords('school-notes', props.childId)].sort(
-    (first, second) => Date.parse(second.created_at) - Date.parse(first.created_at),
+  const notes = [...useChildRecords('school-notes', props.childId)].sort((first, second) =>
+    compareByCreation(second, first),
   );
   return (
     <GroupedList

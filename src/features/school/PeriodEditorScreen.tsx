@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SubjectChips } from './SubjectChips';
-import { useChildRecords, useSchoolClock } from './hooks';
-import { buildNewRecordFields, deleteSchoolRecord } from './mutations';
+import { useChildRecords } from './hooks';
+import { buildNewRecordFields } from './mutations';
 import { getNewPeriodValues, getPeriodValues, periodSchema, type PeriodValues } from './periodForm';
 import {
   addMinutes,
@@ -25,16 +25,17 @@ import {
   Chip,
   ChipGroup,
   ChipScroller,
-  DateTimeButton,
   EditorScreen,
   FieldGroup,
   MissingRecordScreen,
-  Row,
   TextField,
   useZodForm,
 } from '@/components';
+import { DateTimeRow } from '@/components/forms/DateTimeRow';
 import { formatClockTime, formatWeekday, getOrderedWeekdays } from '@/lib/dates';
 import type { ScreenParams, ScreenProps } from '@/lib/navigation';
+import { deleteWithUndo } from '@/store/deleteWithUndo';
+import { useFamilyClock } from '@/store/familyClock';
 import { createRecord, updateRecord } from '@/store/mutations';
 import { showToast } from '@/store/toast';
 
@@ -47,8 +48,9 @@ function PeriodEditor(props: ScreenParams['PeriodEditor'] & { period?: SchoolPer
   const { period, childId } = props;
   const { t } = useTranslation();
   const periods = useChildRecords('school-periods', childId);
-  const today = useSchoolClock().weekday;
-  const defaultWeekday = props.weekday ?? (isSchoolDay(periods, today) ? today : 1);
+  const currentWeekday = useFamilyClock().weekday;
+  const defaultWeekday =
+    props.weekday ?? (isSchoolDay(periods, currentWeekday) ? currentWeekday : 1);
   const form = useZodForm(
     periodSchema,
     period ? getPeriodValues(period) : getNewPeriodValues(periods, defaultWeekday, props.startTime),
@@ -117,7 +119,7 @@ function PeriodEditor(props: ScreenParams['PeriodEditor'] & { period?: SchoolPer
       deleteAction={
         period && {
           label: t('common.delete'),
-          onDelete: () => deleteSchoolRecord('school-periods', period.id, period.subject),
+          onDelete: () => deleteWithUndo('school-periods', period.id, period.subject),
         }
       }
     >
@@ -161,8 +163,14 @@ function PeriodEditor(props: ScreenParams['PeriodEditor'] & { period?: SchoolPer
             ))}
           </ChipScroller>
         </FieldGroup>
-        <TimeRow label={t('school.timetable.starts')} value={startTime} onChange={moveStart} />
-        <TimeRow
+        <DateTimeRow
+          mode="time"
+          label={t('school.timetable.starts')}
+          value={startTime}
+          onChange={moveStart}
+        />
+        <DateTimeRow
+          mode="time"
           label={t('school.timetable.ends')}
           value={endTime}
           error={errors.end_time?.message}
@@ -178,24 +186,5 @@ function PeriodEditor(props: ScreenParams['PeriodEditor'] & { period?: SchoolPer
         />
       )}
     </EditorScreen>
-  );
-}
-
-function TimeRow({
-  error,
-  ...buttonProps
-}: {
-  label: string;
-  value: string;
-  error?: string;
-  onChange(time: string): void;
-}) {
-  return (
-    <Row
-      title={buttonProps.label}
-      detail={error}
-      detailColor="error"
-      trailingControl={<DateTimeButton mode="time" {...buttonProps} />}
-    />
   );
 }

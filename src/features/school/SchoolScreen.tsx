@@ -6,21 +6,13 @@ import { ContactsTab } from './ContactsTab';
 import { GradesTab } from './GradesTab';
 import { NotesTab } from './NotesTab';
 import { TimetableTab } from './TimetableTab';
-import { useSchoolClock } from './hooks';
 import { canSeeSchool, getSchoolChildren } from './permissions';
 import { SCHOOL_TABS, type SchoolTab } from './types';
 
-import {
-  Chip,
-  ChipScroller,
-  EmptyState,
-  getMemberAccent,
-  IconButton,
-  Screen,
-  Tabs,
-} from '@/components';
+import { EmptyState, IconButton, MemberSelector, Screen, Tabs } from '@/components';
 import type { ScreenProps } from '@/lib/navigation';
 import { isParent } from '@/lib/roles';
+import { useFamilyClock } from '@/store/familyClock';
 import { useActiveMembers, useCurrentMember, useRecords } from '@/store/records';
 
 const TABS = {
@@ -32,7 +24,7 @@ const TABS = {
 
 export function useSchoolSummary(): string {
   const { t } = useTranslation();
-  const { weekday } = useSchoolClock();
+  const { weekday } = useFamilyClock();
   const periods = useRecords('school-periods');
   const count = periods.filter((period) => period.weekday === weekday).length;
   if (count > 0) return t('school.lessonsToday', { count });
@@ -69,18 +61,7 @@ export function SchoolScreen({ route }: ScreenProps<'School'>) {
       header={
         <>
           {canEdit && (
-            <ChipScroller>
-              {children.map((candidate) => (
-                <Chip
-                  key={candidate.id}
-                  label={candidate.display_name}
-                  emoji={candidate.emoji}
-                  color={getMemberAccent(candidate)}
-                  isSelected={candidate.id === child.id}
-                  onPress={() => setSelectedId(candidate.id)}
-                />
-              ))}
-            </ChipScroller>
+            <MemberSelector members={children} value={child.id} onChange={setSelectedId} />
           )}
           <Tabs<SchoolTab>
             options={SCHOOL_TABS.map((value) => ({ value, label: t(`school.${value}.tab`) }))}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { useChildRecords, useSchoolClock, useSubjects } from './hooks';
+import { useChildRecords, useSubjects } from './hooks';
 import { getSubjectAccent } from './subjects';
 import { getPeriodSlot, getTimeSlots, isSchoolDay } from './timetable';
 import type { SchoolPeriod } from './types';
@@ -9,6 +9,7 @@ import type { SchoolPeriod } from './types';
 import { Card, Icon, Text, Touchable } from '@/components';
 import { formatClockTime, formatWeekday, getOrderedWeekdays, uses24HourClock } from '@/lib/dates';
 import { openDestination } from '@/lib/navigation';
+import { useFamilyClock } from '@/store/familyClock';
 import { type AccentName, createStyles, radius, size, spacing, useTheme } from '@/theme';
 
 const MIN_COLUMN_WIDTH = 54;
@@ -21,7 +22,7 @@ export function TimetableGrid({ childId, canEdit }: { childId: string; canEdit: 
   const { fontScale } = useWindowDimensions();
   const periods = useChildRecords('school-periods', childId);
   const subjects = useSubjects(childId);
-  const today = useSchoolClock().weekday;
+  const currentWeekday = useFamilyClock().weekday;
   const weekdays = getOrderedWeekdays().filter((weekday) => isSchoolDay(periods, weekday));
   const timeColumn = { width: (uses24HourClock() ? 38 : 56) * fontScale };
   const dayColumn = { width: MIN_COLUMN_WIDTH * fontScale, flexGrow: 1, gap: CELL_GAP };
@@ -64,9 +65,13 @@ export function TimetableGrid({ childId, canEdit }: { childId: string; canEdit: 
           {weekdays.map((weekday) => (
             <View
               key={weekday}
-              style={[dayColumn, styles.heading, weekday === today && styles.today]}
+              style={[dayColumn, styles.heading, weekday === currentWeekday && styles.today]}
             >
-              <Text variant="label" color={weekday === today ? 'onPrimary' : 'text'} isCentered>
+              <Text
+                variant="label"
+                color={weekday === currentWeekday ? 'onPrimary' : 'text'}
+                isCentered
+              >
                 {formatWeekday(weekday, 'short')}
               </Text>
             </View>

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyTab } from './EmptyTab';
 import { TimetableGrid } from './TimetableGrid';
-import { useChildRecords, useSchoolClock, useSubjects } from './hooks';
-import { deleteSchoolRecord } from './mutations';
+import { useChildRecords, useSubjects } from './hooks';
 import { getSubjectAccent } from './subjects';
 import { getDayPeriods, getWeekdaysFrom, isInProgress } from './timetable';
 import type { SchoolPeriod, SchoolTabProps } from './types';
@@ -23,6 +22,8 @@ import {
 } from '@/components';
 import { formatClockTime, formatWeekday } from '@/lib/dates';
 import { openDestination } from '@/lib/navigation';
+import { deleteWithUndo } from '@/store/deleteWithUndo';
+import { useFamilyClock } from '@/store/familyClock';
 import { type AccentName, radius, spacing, useTheme } from '@/theme';
 
 const VIEW_ICONS = { days: 'list-outline', week: 'grid-outline' } as const;
@@ -33,7 +34,7 @@ export function TimetableTab(props: SchoolTabProps) {
   const [view, setView] = useState<keyof typeof VIEW_ICONS>('days');
   const periods = useChildRecords('school-periods', childId);
   const subjects = useSubjects(childId);
-  const clock = useSchoolClock();
+  const clock = useFamilyClock();
 
   function buildSection(weekday: number) {
     const name = formatWeekday(weekday, 'long');
@@ -102,7 +103,7 @@ const PeriodRow = memo(function PeriodRow({ period, accent, isCurrent, canEdit }
   const { t } = useTranslation();
   const { colors } = useTheme();
   const params = { childId: period.child_id, recordId: period.id };
-  const deletePeriod = () => deleteSchoolRecord('school-periods', period.id, period.subject);
+  const deletePeriod = () => deleteWithUndo('school-periods', period.id, period.subject);
   return (
     <SwipeToDelete recordId={period.id} onDelete={canEdit ? deletePeriod : undefined}>
       <Row

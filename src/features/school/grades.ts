@@ -1,6 +1,7 @@
 import type { Grade } from './types';
 
 import { compareStrings, foldText, parseDecimal } from '@/lib/text';
+import { compareByCreation } from '@/lib/timestamps';
 
 export interface SubjectGrades {
   subject: string;
@@ -20,8 +21,7 @@ function getStatistics(grades: readonly Grade[]): SubjectGrades['statistics'] {
 export function groupGrades(grades: readonly Grade[]): SubjectGrades[] {
   const newestFirst = [...grades].sort(
     (first, second) =>
-      compareStrings(second.graded_on, first.graded_on) ||
-      Date.parse(second.created_at) - Date.parse(first.created_at),
+      compareStrings(second.graded_on, first.graded_on) || compareByCreation(second, first),
   );
   const groups = new Map<string, Omit<SubjectGrades, 'statistics'>>();
   for (const grade of newestFirst) {

@@ -1,2 +1,1 @@
 export { LessonsTodayCard } from './LessonsTodayCard';
-export { canSeeSchool } from './permissions';

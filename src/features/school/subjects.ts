@@ -1,6 +1,7 @@
 import type { Grade, SchoolPeriod } from './types';
 
 import { foldText } from '@/lib/text';
+import { compareByCreation } from '@/lib/timestamps';
 import type { AccentName } from '@/theme/tokens';
 
 /** Neighbours differ in hue, because subjects take these in order. */
@@ -17,7 +18,7 @@ const SUBJECT_ACCENTS: AccentName[] = [
   'tasks',
 ];
 
-export interface Subject {
+interface Subject {
   /** As it was first typed. */
   name: string;
   accent: AccentName;
@@ -29,9 +30,7 @@ export type Subjects = ReadonlyMap<string, Subject>;
 /** Colours go by order of first use, so a new subject changes no other's colour. */
 export function getSubjects(records: readonly (SchoolPeriod | Grade)[]): Subjects {
   const subjects = new Map<string, Subject>();
-  const orderedRecords = [...records].sort(
-    (first, second) => Date.parse(first.created_at) - Date.parse(second.created_at),
-  );
+  const orderedRecords = [...records].sort(compareByCreation);
   for (const { subject: name } of orderedRecords) {
     const accent = SUBJECT_ACCENTS[subjects.size % SUBJECT_ACCENTS.length] ?? 'school';
     if (!subjects.has(foldText(name))) subjects.set(foldText(name), { name, accent });

@@ -1,8 +1,9 @@
 import type { SchoolPeriod } from './types';
 
 import { compareStrings, foldText } from '@/lib/text';
+import { compareByCreation } from '@/lib/timestamps';
+import { WORKDAYS } from '@/lib/weekdays';
 
-const SCHOOL_WEEKDAYS = [1, 2, 3, 4, 5];
 const FIRST_START_TIME = '08:00';
 const DEFAULT_DURATION_MINUTES = 45;
 const LAST_MINUTE = 24 * 60 - 1;
@@ -43,7 +44,7 @@ export function getWeekdaysFrom(firstWeekday: number): number[] {
 
 /** Monday to Friday, and any other day that has a lesson. */
 export function isSchoolDay(periods: readonly SchoolPeriod[], weekday: number): boolean {
-  return SCHOOL_WEEKDAYS.includes(weekday) || periods.some((period) => period.weekday === weekday);
+  return WORKDAYS.includes(weekday) || periods.some((period) => period.weekday === weekday);
 }
 
 /** One slot per distinct start time, in order, with the earliest end that is used with it. */
@@ -73,7 +74,7 @@ export function suggestNextSlot(slots: readonly TimeSlot[], previous?: TimeSlot)
 export function findSubjectRoom(periods: readonly SchoolPeriod[], subject: string): string {
   const [latest] = periods
     .filter((period) => foldText(period.subject) === foldText(subject))
-    .sort((first, second) => Date.parse(second.created_at) - Date.parse(first.created_at));
+    .sort((first, second) => compareByCreation(second, first));
   return latest?.room ?? '';
 }
 

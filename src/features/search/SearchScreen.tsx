@@ -5,6 +5,7 @@ import { presentResult, RESULT_STYLES } from './presentResult';
 import { prepareIndex, searchRecords, type SearchResult } from './searchIndex';
 
 import { EmptyState, GroupedList, IconTile, Row, Screen, SearchField } from '@/components';
+import { joinDetails } from '@/lib/details';
 import { openDestination } from '@/lib/navigation';
 import { useReplicaState } from '@/store/records';
 
@@ -36,7 +37,7 @@ export function SearchScreen() {
 
   function renderResult(result: SearchResult) {
     const { title, details = [], destination } = presentResult(result, tables, t);
-    const characters = [...details.filter(Boolean).join(' · ').replace(/\s+/g, ' ')];
+    const characters = [...joinDetails(...details).replace(/\s+/g, ' ')];
     const ellipsis = characters.length > MAX_DETAIL_LENGTH ? '…' : '';
     const { icon, color } = RESULT_STYLES[result.collection];
     return (

@@ -33,7 +33,7 @@ export type SearchResult = {
   [C in SearchedCollection]: { collection: C; record: RecordOf<C> };
 }[SearchedCollection];
 
-export interface ResultGroup {
+interface ResultGroup {
   collection: SearchedCollection;
   /** All matches, of which results holds the best. */
   matchCount: number;
@@ -62,19 +62,38 @@ function getEntry(collection: SearchedCollection, record: AnyRecord): IndexEntry
   return entry;
 }
 
-function getEntries(tables: Tables, collection: SearchedCollection): IndexEntry[] {
-  const records = getRecords(tables, collection);
+function getEntries(collection: SearchedCollection, records: readonly AnyRecord[]): IndexEntry[] {
   const entries =
     entriesByRecords.get(records) ?? records.map((record) => getEntry(collection, record));
   entriesByRecords.set(records, entries);
   return entries;
 }
 
+function findMatches(
+  collection: SearchedCollection,
+  records: readonly AnyRecord[],
+  query: string,
+): IndexEntry[] {
+  const words = foldText(query).split(/\s+/);
+  return getEntries(collection, records).filter(({ text }) =>
+    words.every((word) => text.includes(word)),
+  );
+}
+
+/** Those of records that hold every word of query, in their given order. */
+export function filterRecords<C extends SearchedCollection>(
+  collection: C,
+  records: readonly RecordOf<C>[],
+  query: string,
+): RecordOf<C>[] {
+  return findMatches(collection, records, query).map(({ record }) => record as RecordOf<C>);
+}
+
 const COLLECTIONS = Object.keys(TEXTS) as SearchedCollection[];
 
 /** Does the folding ahead of the first keystroke. */
 export function prepareIndex(tables: Tables): void {
-  for (const collection of COLLECTIONS) getEntries(tables, collection);
+  for (const collection of COLLECTIONS) getEntries(collection, getRecords(tables, collection));
 }
 
 /** The records that hold every word of query, ignoring case and accents. Title matches lead. */
@@ -82,12 +101,7 @@ export function searchRecords(tables: Tables, query: string): ResultGroup[] {
   const phrase = foldText(query).replace(/\s+/g, ' ');
   if (phrase === '') return [];
   return COLLECTIONS.map((collection) => {
-    const matches = phrase
-      .split(' ')
-      .reduce(
-        (entries, word) => entries.filter(({ text }) => text.includes(word)),
-        getEntries(tables, collection),
-      );
+    const matches = findMatches(collection, getRecords(tables, collection), phrase);
     const ranked = new Set([
       ...matches.filter(({ title }) => title.startsWith(phrase)).slice(0, MAX_GROUP_SIZE),
       ...matches.filter(({ title }) => title.includes(phrase)).slice(0, MAX_GROUP_SIZE),

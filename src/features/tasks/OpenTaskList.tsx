@@ -9,14 +9,13 @@ import { filterByAssignee, getTasksAwaitingApproval, groupOpenTasks } from './se
 import { Card, EmptyState, getRecordId, GroupedList, SectionHeader } from '@/components';
 import { getPendingRedemptions, RedemptionRow } from '@/features/rewards/public';
 import { isParent } from '@/lib/roles';
-import { useNow } from '@/lib/useNow';
-import { useCurrentMember, useFamily, useRecords } from '@/store/records';
+import { useFamilyClock } from '@/store/familyClock';
+import { useCurrentMember, useRecords } from '@/store/records';
 
 export function OpenTaskList(props: { assigneeId: string | null; onCreate(): void }) {
   const { assigneeId, onCreate } = props;
   const { t } = useTranslation();
-  const now = useNow();
-  const timeZone = useFamily().time_zone;
+  const { now, timeZone } = useFamilyClock();
   const member = useCurrentMember();
   const allTasks = useRecords('tasks');
   const tasks = useMemo(() => filterByAssignee(allTasks, assigneeId), [allTasks, assigneeId]);

@@ -21,9 +21,9 @@ import {
   ensureNotificationPermission,
   NotificationPermissionNotice,
 } from '@/features/notifications/public';
-import { useFamilyToday } from '@/features/routines/public';
 import type { Member } from '@/lib/api/types';
 import { addCalendarDays } from '@/lib/calendarDates';
+import { useFamilyClock } from '@/store/familyClock';
 import { spacing } from '@/theme';
 
 const DEFAULT_DUE_TIME = '18:00';
@@ -37,7 +37,7 @@ interface FieldsProps {
 /** The editor's due date, time, repetition and rotation. */
 export function ScheduleFields({ form, members }: FieldsProps) {
   const { t } = useTranslation();
-  const today = useFamilyToday();
+  const { today } = useFamilyClock();
   const { field: date, fieldState } = useController({ control: form.control, name: 'dueDate' });
   const { field: time } = useController({ control: form.control, name: 'dueTime' });
   const { field: repeat } = useController({ control: form.control, name: 'repeat' });

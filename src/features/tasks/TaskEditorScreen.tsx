@@ -5,7 +5,7 @@ import { type Control, Controller, useController, useWatch } from 'react-hook-fo
 import { useTranslation } from 'react-i18next';
 
 import { ScheduleFields } from './ScheduleFields';
-import { buildNewTask, taskSchema, type TaskValues, toFormValues, toTaskFields } from './form';
+import { buildNewTask, taskSchema, type TaskValues, getFormValues, getTaskFields } from './form';
 import { deleteTask } from './mutations';
 import { isAssignable } from './permissions';
 import type { Task } from './types';
@@ -52,7 +52,7 @@ function TaskEditor({ task, isNew }: { task: Task; isNew: boolean }) {
   const members = useActiveMembers();
   const assignableMembers = members.filter(isAssignable);
   const pets = members.filter(({ role }) => role === 'pet');
-  const form = useZodForm(taskSchema, toFormValues(task, timeZone));
+  const form = useZodForm(taskSchema, getFormValues(task, timeZone));
   const { control } = form;
   const isDeleted = useRef(false);
   const isOpen = task.status === 'open';
@@ -63,7 +63,7 @@ function TaskEditor({ task, isNew }: { task: Task; isNew: boolean }) {
       : undefined;
 
   function handleSave(values: TaskValues): void {
-    const fields = toTaskFields(values, task, timeZone);
+    const fields = getTaskFields(values, task, timeZone);
     const [firstInRotationId] = fields.rotation_ids;
     if (isNew && firstInRotationId && !fields.rotation_ids.includes(fields.assignee_id ?? '')) {
       fields.assignee_id = firstInRotationId;

@@ -12,8 +12,8 @@ import { useImagePicker } from '@/features/media/public';
 import { PointsBadge } from '@/features/rewards/public';
 import { openDestination } from '@/lib/navigation';
 import { getTable } from '@/lib/sync/records';
-import { useNow } from '@/lib/useNow';
-import { useFamily, useReplica, useReplicaState } from '@/store/records';
+import { useFamilyClock } from '@/store/familyClock';
+import { useReplica, useReplicaState } from '@/store/records';
 
 // The two hooks below select no balance, so that earning points renders no other row.
 
@@ -50,7 +50,7 @@ interface TaskRowProps {
 /** A checkable task, for a Card or a GroupedList. */
 export const TaskRow = memo(function TaskRow({ task, hidesAssignee }: TaskRowProps) {
   const { t } = useTranslation();
-  const clock = { now: useNow(), timeZone: useFamily().time_zone };
+  const clock = useFamilyClock();
   const { canEdit, canPerform, seesOthers } = useTaskAccess(task);
   const assignee = useAvatarFields(seesOthers && !hidesAssignee ? task.assignee_id : null);
   const needsAttention = task.send_back_reason !== '' || isOverdue(task, clock);

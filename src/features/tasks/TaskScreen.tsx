@@ -25,8 +25,8 @@ import { MediaImage, useImagePicker } from '@/features/media/public';
 import { formatRelativeDay } from '@/lib/dates';
 import type { ScreenProps } from '@/lib/navigation';
 import { isParent } from '@/lib/roles';
-import { useNow } from '@/lib/useNow';
-import { useCurrentMember, useFamily, useRecord } from '@/store/records';
+import { useFamilyClock } from '@/store/familyClock';
+import { useCurrentMember, useRecord } from '@/store/records';
 import { createStyles, radius, spacing } from '@/theme';
 
 export function TaskScreen({ route }: ScreenProps<'Task'>) {
@@ -96,7 +96,7 @@ function TaskDetail({ task }: { task: Task }) {
 
 function StatusBadge({ task }: { task: Task }) {
   const { t } = useTranslation();
-  const clock = { now: useNow(), timeZone: useFamily().time_zone };
+  const clock = useFamilyClock();
   if (task.status === 'done') {
     return <Badge icon="hourglass-outline" color="rewards" label={t('tasks.waitingForParent')} />;
   }

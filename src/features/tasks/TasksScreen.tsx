@@ -11,31 +11,21 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { DoneTaskList } from './DoneTaskList';
 import { OpenTaskList } from './OpenTaskList';
 import { canCreateTasks, isAssignable } from './permissions';
-import { getTasksAwaitingApproval } from './selectors';
 import type { TaskSection } from './types';
 
 import { Button, Fab, IconButton, MemberSelector, Screen, Tabs } from '@/components';
-import { canEarnPoints, getPendingRedemptions } from '@/features/rewards/public';
+import { canEarnPoints } from '@/features/rewards/public';
 import { RoutineList, useOpenRoutineEditor } from '@/features/routines/public';
 import type { Member } from '@/lib/api/types';
 import { openDestination, type TabParams } from '@/lib/navigation';
 import { isParent } from '@/lib/roles';
-import { useActiveMembers, useCurrentMember, useRecords } from '@/store/records';
+import { useActiveMembers, useCurrentMember } from '@/store/records';
 import { radius } from '@/theme';
 
 // Below this width, at the default text size, the Rewards button's word crowds out the title.
 const MIN_LABELLED_WIDTH = 360;
 
 type TasksTab = Pick<TabParams, 'Tasks'>;
-
-/** The photos and reward requests that wait for this parent. */
-export function useDecisionCount(): number {
-  const canDecide = isParent(useCurrentMember());
-  const tasks = useRecords('tasks');
-  const redemptions = useRecords('redemptions');
-  if (!canDecide) return 0;
-  return getTasksAwaitingApproval(tasks).length + getPendingRedemptions(redemptions).length;
-}
 
 export function TasksScreen() {
   const { t } = useTranslation();

@@ -4,8 +4,9 @@ import type { Task } from './types';
 
 import { countDaysBetween, getWallClock, toLocalDate } from '@/lib/calendarDates';
 import { formatClockTime, formatRelativeDay } from '@/lib/dates';
+import { joinDetails } from '@/lib/details';
 
-export interface Clock {
+interface Clock {
   now: Date;
   timeZone: string;
 }
@@ -45,5 +46,5 @@ export function describeTask(task: Task, clock: Clock, t: TFunction): string {
   const due = describeDue(task, clock, t);
   // Lists put today's tasks under "Today", so a line with other content need not repeat it.
   const showsDue = due !== null && (traits.length === 0 || due !== t('tasks.dueToday'));
-  return (showsDue ? [due, ...traits] : traits).join(' · ');
+  return joinDetails(showsDue && due, ...traits);
 }

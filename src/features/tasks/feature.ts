@@ -1,10 +1,11 @@
 import { TaskEditorScreen } from './TaskEditorScreen';
 import { TaskScreen } from './TaskScreen';
-import { TasksScreen, useDecisionCount } from './TasksScreen';
-import { notificationPresenters } from './notifications';
+import { TasksScreen } from './TasksScreen';
+import { notificationPresenters } from './notificationPresenters';
 import { isAssignable } from './permissions';
-import { taskReminders } from './reminders';
+import { taskReminderSource } from './reminders';
 import type { TaskSection } from './types';
+import { useDecisionCount } from './useDecisionCount';
 
 import type { Feature } from '@/lib/feature';
 
@@ -31,6 +32,6 @@ export const tasksFeature: Feature = {
   },
   screens: { Task: TaskScreen },
   editors: { TaskEditor: TaskEditorScreen },
-  reminderSources: [taskReminders],
+  reminderSources: [taskReminderSource],
   notificationPresenters,
 };

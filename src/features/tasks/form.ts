@@ -53,7 +53,7 @@ export function buildNewTask(fields: Pick<Task, 'id' | 'created_by_id' | 'assign
   };
 }
 
-export function toFormValues(task: Task, timeZone: string): TaskValues {
+export function getFormValues(task: Task, timeZone: string): TaskValues {
   const { title, notes, assignee_id, subject_id, repeat, rotation_ids, requires_photo } = task;
   const due = task.due_at === null ? null : getWallClock(new Date(task.due_at), timeZone);
   return {
@@ -71,9 +71,9 @@ export function toFormValues(task: Task, timeZone: string): TaskValues {
 }
 
 /** Keeps original's due_at when its date and time are unchanged, so that a PATCH omits it. */
-export function toTaskFields(values: TaskValues, original: Task, timeZone: string) {
+export function getTaskFields(values: TaskValues, original: Task, timeZone: string) {
   const { dueDate, dueTime, ...fields } = values;
-  const originalValues = toFormValues(original, timeZone);
+  const originalValues = getFormValues(original, timeZone);
   const isDueUnchanged = dueDate === originalValues.dueDate && dueTime === originalValues.dueTime;
   const dueAt = dueDate && getInstant(dueDate, dueTime ?? DATE_ONLY_TIME, timeZone).toISOString();
   return {

@@ -9,7 +9,8 @@ import { formatDate } from '@/lib/dates';
 import { playHaptic } from '@/lib/haptics';
 import { type Effect, updateEffect, type Upload } from '@/lib/sync/mutation';
 import { type CollectionName, getTable } from '@/lib/sync/records';
-import { deleteRecord, enqueueMutation } from '@/store/mutations';
+import { deleteWithUndo } from '@/store/deleteWithUndo';
+import { enqueueMutation } from '@/store/mutations';
 import { getActiveReplica } from '@/store/session';
 import { showToast } from '@/store/toast';
 
@@ -149,6 +150,5 @@ export function sendBackTask(task: Task, reason: string): void {
 }
 
 export function deleteTask(task: Task): void {
-  const undoMessage = i18n.t('common.deleted', { name: task.title });
-  deleteRecord('tasks', task.id, { label: task.title, undoMessage });
+  deleteWithUndo('tasks', task.id, task.title);
 }

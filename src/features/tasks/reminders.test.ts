@@ -1,7 +1,7 @@
 import { buildTask } from '@dev/testing/points';
 import { buildFamily, buildMember, buildTables } from '@dev/testing/records';
 
-import { taskReminders } from './reminders';
+import { taskReminderSource } from './reminders';
 import type { Task } from './types';
 
 import { i18n } from '@/i18n';
@@ -19,7 +19,7 @@ function getReminders(member: Member, fields: Partial<Task>) {
     created_by_id: 'parent',
     ...fields,
   });
-  return taskReminders.getReminders({
+  return taskReminderSource.getReminders({
     tables: buildTables({ tasks: [task], members: [parent, child, youngChild] }),
     family: buildFamily(),
     member,

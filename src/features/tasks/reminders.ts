@@ -11,7 +11,7 @@ function isRecipient(member: Member, task: Task, assignee: Member | undefined): 
   return assignee.user_id === null ? isParent(member) : assignee.id === member.id;
 }
 
-export const taskReminders: ReminderSource = {
+export const taskReminderSource: ReminderSource = {
   collections: ['tasks'],
   getReminders: ({ tables, member, now, t }) =>
     getRecords(tables, 'tasks').flatMap((task): Reminder[] => {

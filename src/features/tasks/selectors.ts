@@ -5,9 +5,9 @@ import { compareStrings } from '@/lib/text';
 
 const DUE_GROUPS = ['today', 'week', 'later', 'undated'] as const;
 
-export type DueGroup = (typeof DUE_GROUPS)[number];
+type DueGroup = (typeof DUE_GROUPS)[number];
 
-export interface TaskGroup<Key> {
+interface TaskGroup<Key> {
   key: Key;
   items: Task[];
 }

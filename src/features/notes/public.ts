@@ -1,3 +1,0 @@
-export { canWriteNotes } from './permissions';
-export { searchNotes, sortNotes } from './selectors';
-export type { Note } from './types';
