@@ -17,7 +17,7 @@ os.environ.setdefault("DEFAULT_FROM_EMAIL", "Porchlight <porchlight@example.com>
 os.environ.setdefault("SIGNUPS_PER_HOUR", "1000")
 
 from porchlight.config.settings import *  # noqa: E402, F403
-from porchlight.config.settings import api, base  # noqa: E402
+from porchlight.config.settings import api, base, logs  # noqa: E402
 
 ALLOWED_HOSTS = ["*"]
 ROOT_URLCONF = "dev.urls"
@@ -53,6 +53,6 @@ PURCHASE_VERIFIERS = {
 }
 
 LOGGING = {
-    **base.LOGGING,
-    "formatters": {"json": {"format": "%(levelname)s %(name)s: %(message)s"}},
+    **logs.LOGGING,
+    "formatters": {"default": {"format": "%(levelname)s %(name)s: %(message)s"}},
 }

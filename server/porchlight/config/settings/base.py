@@ -125,17 +125,3 @@ CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 # Redis pub/sub ignores the database number, so deployments that share a server need distinct names.
 SOCKET_CHANNEL = env.str("SOCKET_CHANNEL", "porchlight")
 SYNC_COLLECTIONS = "porchlight.config.collections.COLLECTIONS"
-
-LOGGING = {
-    "version": 1,
-    "disable_existing_loggers": False,
-    "formatters": {
-        "json": {
-            "()": "pythonjsonlogger.json.JsonFormatter",
-            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
-        }
-    },
-    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "json"}},
-    "root": {"handlers": ["console"], "level": env.str("LOG_LEVEL", "WARNING")},
-    "loggers": {"django.request": {"level": "ERROR"}},
-}
