@@ -1,8 +1,11 @@
+from collections.abc import Callable
 from datetime import timedelta
+from functools import wraps
 from typing import Any
 
 from django.contrib.auth import logout
-from django.http import HttpResponse
+from django.db import DataError
+from django.http import HttpRequest, HttpResponse, JsonResponse
 from django.utils import timezone
 from oauth2_provider.models import AccessToken, RefreshToken
 from oauth2_provider.oauth2_validators import OAuth2Validator
@@ -43,3 +46,16 @@ class SingleUseAuthorizationView(AuthorizationView):
     def redirect(self, redirect_to: str, application: Any) -> HttpResponse:
         logout(self.request)
         return super().redirect(redirect_to, application)
+
+
+def refuse_invalid_parameters(view: Callable[..., Any]) -> Callable[..., HttpResponse]:
+    """The toolkit passes NUL characters to PostgreSQL, which rejects them."""
+
+    @wraps(view)
+    def handle_request(request: HttpRequest) -> HttpResponse:
+        try:
+            return view(request)
+        except DataError:
+            return JsonResponse({"error": "invalid_request"}, status=400)
+
+    return handle_request

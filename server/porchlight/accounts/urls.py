@@ -3,13 +3,13 @@ from django.views.generic import TemplateView
 from oauth2_provider.views import RevokeTokenView, TokenView
 
 from porchlight.accounts import views
-from porchlight.accounts.oauth import SingleUseAuthorizationView
+from porchlight.accounts.oauth import SingleUseAuthorizationView, refuse_invalid_parameters
 
 # The toolkit's own URLconf would also let any user register an OAuth application.
 urlpatterns = [
-    path("oauth/authorize", SingleUseAuthorizationView.as_view()),
-    path("oauth/token", TokenView.as_view()),
-    path("oauth/revoke", RevokeTokenView.as_view()),
+    path("oauth/authorize", refuse_invalid_parameters(SingleUseAuthorizationView.as_view())),
+    path("oauth/token", refuse_invalid_parameters(TokenView.as_view())),
+    path("oauth/revoke", refuse_invalid_parameters(RevokeTokenView.as_view())),
     path("accounts/login", views.LoginView.as_view(), name="login"),
     path("accounts/signup", views.SignupView.as_view(), name="signup"),
     path("accounts/password-reset", views.PasswordResetView.as_view(), name="password-reset"),

@@ -143,3 +143,10 @@ def test_prompt_login_ignores_the_browser_session(client, user):
 
 def test_authorization_ends_the_browser_session(client, tokens):
     assert client.get(build_authorize_url()).url.startswith("/accounts/login")
+
+
+@pytest.mark.parametrize("endpoint", ["token", "revoke"])
+def test_client_id_with_nul_character_is_refused(client, endpoint):
+    fields = {"client_id": "a\0", "grant_type": "authorization_code", "code": "a", "token": "a"}
+
+    assert post_oauth_form(client, endpoint, fields).status_code == 400
