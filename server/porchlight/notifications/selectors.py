@@ -51,6 +51,7 @@ def count_unread_notifications(user_id: UUID) -> int:
     return Notification.objects.filter(
         member__user_id=user_id,
         member__status=MemberStatus.ACTIVE,
+        family__deletion_requested_at=None,
         read_at=None,
         created_at__gte=get_history_cutoff(),
     ).count()

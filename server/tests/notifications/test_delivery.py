@@ -2,6 +2,7 @@ from dataclasses import asdict
 
 import pytest
 from celery.exceptions import Retry
+from django.utils import timezone
 from kombu.exceptions import OperationalError
 
 from dev.push import FakePushSender, sent_messages
@@ -10,6 +11,7 @@ from porchlight.families.models import MemberStatus
 from porchlight.notifications import tasks
 from porchlight.notifications.delivery import DeadTokenError, RetryablePushError
 from porchlight.notifications.models import Device, Notification
+from porchlight.notifications.selectors import count_unread_notifications
 from porchlight.notifications.services import send_push
 from tests.accounts.support import refresh_tokens, revoke_tokens
 from tests.notifications.support import (
@@ -19,7 +21,7 @@ from tests.notifications.support import (
     turn_off_category,
 )
 from tests.support.clients import FamilyClient
-from tests.support.families import update_access
+from tests.support.families import update_access, update_family
 
 
 @pytest.fixture
@@ -28,7 +30,7 @@ def record(parent_client):
 
 
 @pytest.fixture(autouse=True)
-def _register_childs_phone(child_client):
+def _register_child_device(child_client):
     sent_messages.clear()
     register_device(child_client)
 
@@ -69,6 +71,14 @@ def test_push_holds_only_ids_and_a_generic_line_in_the_users_language(demo, reco
             },
         }
     ]
+
+
+def test_badge_count_omits_a_deleted_family(demo, notify_child):
+    notify_child()
+
+    update_family(demo.family, deletion_requested_at=timezone.now())
+
+    assert count_unread_notifications(demo.child.user_id) == 0
 
 
 def test_send_push_adds_no_inbox_row(notify_child):
