@@ -1,11 +1,11 @@
-from datetime import UTC, datetime, time, timedelta
+from datetime import timedelta
 from typing import Any
 
-from django.core.validators import MaxValueValidator, MinValueValidator
 from django.utils.translation import gettext as _
 from django.utils.translation import gettext_lazy
 from rest_framework import serializers
 
+from porchlight.core.date_fields import WeekdaysField, YearRangeValidator
 from porchlight.events.models import (
     LAST_WEEK_OF_MONTH,
     MAX_DATE,
@@ -20,14 +20,10 @@ from porchlight.events.models import (
 )
 from porchlight.sync.serializers import MemberIdsField, RecordSerializer
 
-DATE_RANGE_MESSAGE = gettext_lazy("Choose a date from 1900 to 2199.")
 DATE_VALIDATORS = [
-    MinValueValidator(MIN_DATE, DATE_RANGE_MESSAGE),
-    MaxValueValidator(MAX_DATE, DATE_RANGE_MESSAGE),
-]
-INSTANT_VALIDATORS = [
-    MinValueValidator(datetime.combine(MIN_DATE, time.min, UTC), DATE_RANGE_MESSAGE),
-    MaxValueValidator(datetime.combine(MAX_DATE, time.max, UTC), DATE_RANGE_MESSAGE),
+    YearRangeValidator(
+        MIN_DATE.year, MAX_DATE.year, gettext_lazy("Choose a date from 1900 to 2199.")
+    )
 ]
 DATE_FIELDS = ("start_date", "end_date")
 INSTANT_FIELDS = ("start_at", "end_at")
@@ -55,9 +51,7 @@ def validate_recurrence_end(event: Event) -> None:
 
 class EventSerializer(RecordSerializer):
     assignee_ids = MemberIdsField(required=False)
-    recurrence_weekdays = serializers.ListField(
-        child=serializers.IntegerField(min_value=1, max_value=7), max_length=7, required=False
-    )
+    recurrence_weekdays = WeekdaysField(required=False)
     recurrence_week_of_month = serializers.ChoiceField(
         [1, 2, 3, 4, LAST_WEEK_OF_MONTH], allow_null=True, required=False
     )
@@ -99,8 +93,8 @@ class EventSerializer(RecordSerializer):
         read_only_fields = ["original_date"]
         extra_kwargs = {
             "reminder_minutes": {"max_value": MAX_REMINDER_MINUTES},
-            "start_at": {"validators": INSTANT_VALIDATORS},
-            "end_at": {"validators": INSTANT_VALIDATORS},
+            "start_at": {"validators": DATE_VALIDATORS},
+            "end_at": {"validators": DATE_VALIDATORS},
             "time_zone": {"required": False, "help_text": "Defaults to the family's zone."},
             "start_date": {"validators": DATE_VALIDATORS},
             "end_date": {"validators": DATE_VALIDATORS},
@@ -112,9 +106,6 @@ class EventSerializer(RecordSerializer):
     def validate_recurrence_week_of_month(self, week_of_month: int | str | None) -> int | None:
         # ChoiceField passes an empty string through.
         return int(week_of_month) if week_of_month else None
-
-    def validate_recurrence_weekdays(self, weekdays: list[int]) -> list[int]:
-        return sorted(set(weekdays))
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         """Check the event as it will be stored, and clear the fields of the other kind of span."""

@@ -18,17 +18,11 @@ from porchlight.events.notifications import (
     notify_of_creation,
     notify_of_update,
 )
-from porchlight.families.models import PARENT_ROLES, Member, Role
-from porchlight.families.roles import require_parent, require_role
+from porchlight.families.models import AUTHOR_ROLES, Member
+from porchlight.families.roles import require_parent_or_creator, require_role
 from porchlight.sync.writes import FamilyWrite
 
-AUTHOR_ROLES = (*PARENT_ROLES, Role.ADULT)
 INHERITED_FIELDS = ("title", "location", "notes", "category", "assignee_ids", "reminder_minutes")
-
-
-def require_event_editor(event: Event, actor: Member) -> None:
-    if actor.role != Role.ADULT or event.created_by_id != actor.id:
-        require_parent(actor)
 
 
 def create_event(*, write: FamilyWrite, actor: Member, **fields: Any) -> Event:
@@ -39,7 +33,7 @@ def create_event(*, write: FamilyWrite, actor: Member, **fields: Any) -> Event:
 
 
 def update_event(event: Event, *, write: FamilyWrite, actor: Member, **fields: Any) -> None:
-    require_event_editor(event, actor)
+    require_parent_or_creator(actor, event.created_by_id)
     previous = copy(event)
     write.update_record(event, **fields)
     if previous.recurrence != Recurrence.NONE:
@@ -48,7 +42,7 @@ def update_event(event: Event, *, write: FamilyWrite, actor: Member, **fields: A
 
 
 def delete_event(event: Event, *, write: FamilyWrite, actor: Member) -> None:
-    require_event_editor(event, actor)
+    require_parent_or_creator(actor, event.created_by_id)
     notify_of_cancellation(event, write=write, actor=actor)
     write.delete_record(event)
 
@@ -63,7 +57,7 @@ def edit_occurrences(
     **fields: Any,
 ) -> None:
     """Replace one occurrence, or it and all later ones, with a new event made of fields."""
-    require_event_editor(series, actor)
+    require_parent_or_creator(actor, series.created_by_id)
     require_date_in_series(series, occurrence_date)
     # The author keeps their rights when a parent edits a part of their series.
     fields["created_by_id"] = series.created_by_id
@@ -86,7 +80,7 @@ def delete_occurrences(
     series: Event, *, write: FamilyWrite, actor: Member, occurrence_date: date, scope: str
 ) -> None:
     """Delete one occurrence, or it and all later ones, with the exceptions that replaced them."""
-    require_event_editor(series, actor)
+    require_parent_or_creator(actor, series.created_by_id)
     require_date_in_series(series, occurrence_date)
     notify_of_cancellation(
         series, write=write, actor=actor, occurrence_date=occurrence_date, scope=scope

@@ -18,11 +18,12 @@ from porchlight.accounts.authentication import get_request_user
 from porchlight.core.errors import NotFoundError
 from porchlight.core.parsers import OrjsonParser
 from porchlight.core.rate_limits import RateLimit
-from porchlight.events.services import AUTHOR_ROLES
+from porchlight.core.responses import PRIVATE_FILE_HEADERS
 from porchlight.exports import collections, serializers, services
 from porchlight.exports.ics.reader import read_calendar
 from porchlight.exports.importing import ImportOptions, apply_import, plan_import
 from porchlight.exports.models import ExportStatus
+from porchlight.families.models import AUTHOR_ROLES
 from porchlight.families.roles import require_role
 from porchlight.families.selectors import get_acting_member
 from porchlight.sync.viewsets import CollectionViewSet, CreateMixin, FamilyView
@@ -86,6 +87,5 @@ class ExportViewSet(CreateMixin, CollectionViewSet):
             default_storage.open(export.storage_name),
             as_attachment=True,
             filename=f"porchlight-{export.created_at.date()}.zip",
-            # identity makes GZipMiddleware skip data that is already compressed.
-            headers={"Cache-Control": "private, no-store", "Content-Encoding": "identity"},
+            headers=PRIVATE_FILE_HEADERS,
         )

@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
 from django.conf import settings
@@ -27,6 +27,8 @@ class Role(models.TextChoices):
 
 
 PARENT_ROLES = (Role.PARENT, Role.CO_PARENT)
+# Those who create events, tasks, lists and notes.
+AUTHOR_ROLES = (*PARENT_ROLES, Role.ADULT)
 # The audience of a record with is_family_visible.
 HOUSEHOLD_ROLES = (*PARENT_ROLES, Role.ADULT, Role.CHILD)
 
@@ -67,8 +69,11 @@ class Family(BaseModel):
         is_expired = self.tier_expires_at is not None and self.tier_expires_at <= timezone.now()
         return Tier.FREE if is_expired else Tier(self.tier)
 
+    def get_local_date(self, instant: datetime) -> date:
+        return instant.astimezone(ZoneInfo(self.time_zone)).date()
+
     def get_today(self) -> date:
-        return timezone.localdate(timezone=ZoneInfo(self.time_zone))
+        return self.get_local_date(timezone.now())
 
 
 class FamilyRecord(BaseModel):

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from django.utils.translation import gettext as _
 
 from porchlight.core.errors import ForbiddenError
@@ -24,6 +26,12 @@ def require_role(member: Member, *roles: Role) -> None:
 
 def require_parent(member: Member) -> None:
     require_role(member, *PARENT_ROLES)
+
+
+def require_parent_or_creator(member: Member, created_by_id: UUID) -> None:
+    """An adult manages what they created. After a change to another role, they no longer do."""
+    if member.role != Role.ADULT or member.id != created_by_id:
+        require_parent(member)
 
 
 def require_owner(member: Member) -> None:

@@ -4,7 +4,7 @@ from django.db.models import QuerySet
 from django.utils.translation import gettext as _
 
 from porchlight.core.errors import ForbiddenError, NotFoundError
-from porchlight.families.models import Family, Member, MemberStatus
+from porchlight.families.models import PARENT_ROLES, Family, Member, MemberStatus
 
 
 def get_acting_member(*, user_id: UUID, family_id: UUID) -> Member:
@@ -24,6 +24,10 @@ def get_acting_member(*, user_id: UUID, family_id: UUID) -> Member:
 
 def get_active_members(family_id: UUID) -> QuerySet[Member]:
     return Member.objects.filter(family_id=family_id, status=MemberStatus.ACTIVE)
+
+
+def get_parents(family_id: UUID) -> QuerySet[Member]:
+    return get_active_members(family_id).filter(role__in=PARENT_ROLES)
 
 
 def get_visible_members(member: Member) -> QuerySet[Member]:

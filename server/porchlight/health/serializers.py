@@ -4,7 +4,7 @@ from typing import Any
 from django.utils.translation import gettext as _
 from rest_framework import serializers
 
-from porchlight.core.clock_fields import CalendarDateField, ClockTimeField
+from porchlight.core.date_fields import CalendarDateField, ClockTimeField, WeekdaysField
 from porchlight.health.models import DoseLog, HealthItem, HealthItemType
 from porchlight.health.selectors import get_visible_medications
 from porchlight.sync.serializers import MemberIdField, RecordIdField, RecordSerializer
@@ -20,10 +20,8 @@ class HealthItemSerializer(RecordSerializer):
     schedule_times = serializers.ListField(
         child=ClockTimeField(), max_length=MAX_SCHEDULE_TIME_COUNT, required=False
     )
-    weekdays = serializers.ListField(
-        child=serializers.IntegerField(min_value=1, max_value=7),
+    weekdays = WeekdaysField(
         min_length=1,
-        max_length=7,
         required=False,
         help_text="ISO weekdays: 1 is Monday and 7 is Sunday.",
     )
@@ -53,9 +51,6 @@ class HealthItemSerializer(RecordSerializer):
 
     def validate_schedule_times(self, schedule_times: list[Any]) -> list[Any]:
         return sorted(set(schedule_times))
-
-    def validate_weekdays(self, weekdays: list[int]) -> list[int]:
-        return sorted(set(weekdays))
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         item_type, start_date, end_date = (

@@ -5,31 +5,25 @@ from django.utils import timezone
 from django.utils.translation import gettext as _
 
 from porchlight.core.errors import ConflictError
-from porchlight.families.models import HOUSEHOLD_ROLES, PARENT_ROLES, Member, Role
-from porchlight.families.roles import require_parent, require_role
+from porchlight.families.models import AUTHOR_ROLES, HOUSEHOLD_ROLES, Member, Role
+from porchlight.families.roles import require_parent_or_creator, require_role
 from porchlight.families.tiers import require_capacity
 from porchlight.lists.models import ItemSuggestion, List, ListItem, ListKind
 from porchlight.sync.writes import FamilyWrite
 
-EDITOR_ROLES = (*PARENT_ROLES, Role.ADULT)
 CONTRIBUTOR_ROLES = (*HOUSEHOLD_ROLES, Role.SERVICE_WORKER)
 MAX_OPEN_ITEM_COUNT = 1000
 
 
-def require_list_manager(item_list: List, actor: Member) -> None:
-    if actor.role != Role.ADULT or item_list.created_by_id != actor.id:
-        require_parent(actor)
-
-
 def create_list(*, write: FamilyWrite, actor: Member, **fields: Any) -> List:
-    require_role(actor, *EDITOR_ROLES)
+    require_role(actor, *AUTHOR_ROLES)
     list_count = List.objects.filter(family=write.family).count()
     require_capacity(family=write.family, limit_name="lists", current_count=list_count)
     return write.create_record(List, created_by=actor, **fields)
 
 
 def update_list(item_list: List, *, write: FamilyWrite, actor: Member, **fields: Any) -> None:
-    require_list_manager(item_list, actor)
+    require_parent_or_creator(actor, item_list.created_by_id)
     write.update_record(item_list, **fields)
     if fields.keys() & {"is_family_visible", "shared_with_ids"}:
         write.record_queryset(item_list.items.all())
@@ -37,7 +31,7 @@ def update_list(item_list: List, *, write: FamilyWrite, actor: Member, **fields:
 
 
 def delete_list(item_list: List, *, write: FamilyWrite, actor: Member) -> None:
-    require_list_manager(item_list, actor)
+    require_parent_or_creator(actor, item_list.created_by_id)
     if item_list.is_family_visible:
         superseded = ItemSuggestion.objects.filter(
             family=write.family,
@@ -60,14 +54,14 @@ def add_item(*, write: FamilyWrite, actor: Member, **fields: Any) -> ListItem:
 
 
 def update_item(item: ListItem, *, write: FamilyWrite, actor: Member, **fields: Any) -> None:
-    require_role(actor, *EDITOR_ROLES)
+    require_role(actor, *AUTHOR_ROLES)
     write.update_record(item, **fields)
     if "aisle" in fields:
         update_suggestion(item, write=write, added_use_count=0)
 
 
 def delete_item(item: ListItem, *, write: FamilyWrite, actor: Member) -> None:
-    require_role(actor, *EDITOR_ROLES)
+    require_role(actor, *AUTHOR_ROLES)
     write.delete_record(item)
 
 
@@ -112,7 +106,7 @@ def clear_checked_items(
     item_list: List, *, write: FamilyWrite, actor: Member, item_ids: list[UUID]
 ) -> None:
     """Delete those of item_ids, the items that the user saw checked, that are still checked."""
-    require_role(actor, *EDITOR_ROLES)
+    require_role(actor, *AUTHOR_ROLES)
     write.delete_records(item_list.items.filter(id__in=item_ids, checked=True))
 
 

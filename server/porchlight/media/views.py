@@ -13,19 +13,13 @@ from rest_framework.views import APIView
 from porchlight.accounts.authentication import get_request_user
 from porchlight.core.errors import NotFoundError
 from porchlight.core.rate_limits import RateLimit
+from porchlight.core.responses import PRIVATE_FILE_HEADERS
 from porchlight.families.selectors import get_acting_member
 from porchlight.media.selectors import find_readable_image
 from porchlight.media.serializers import MediaQuerySerializer, MediaSerializer
 from porchlight.media.services import upload_image
 
 UPLOAD_LIMIT = RateLimit("media_upload", max_count=300, window=timedelta(hours=1))
-
-IMAGE_HEADERS = {
-    # The app has its own image cache, which it clears. The system's HTTP cache would outlive that.
-    "Cache-Control": "private, no-store",
-    # Makes GZipMiddleware skip data that is already compressed.
-    "Content-Encoding": "identity",
-}
 
 
 class MediaUploadView(APIView):
@@ -59,4 +53,6 @@ class MediaView(APIView):
             raise NotFoundError()
         is_thumbnail = query.validated_data["size"] == "thumbnail"
         with (image.thumbnail_file if is_thumbnail else image.full_file).open() as file:
-            return HttpResponse(file.read(), content_type="image/jpeg", headers=IMAGE_HEADERS)
+            return HttpResponse(
+                file.read(), content_type="image/jpeg", headers=PRIVATE_FILE_HEADERS
+            )

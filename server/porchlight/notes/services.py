@@ -4,12 +4,11 @@ from django.utils import timezone
 from django.utils.translation import gettext as _
 
 from porchlight.core.errors import ConflictError, ForbiddenError
-from porchlight.families.models import PARENT_ROLES, Member, Role
+from porchlight.families.models import AUTHOR_ROLES, Member
 from porchlight.families.roles import require_role
 from porchlight.notes.models import Note
 from porchlight.sync.writes import FamilyWrite
 
-AUTHOR_ROLES = (*PARENT_ROLES, Role.ADULT)
 CONTENT_FIELDS = {"title", "body", "attachment_keys"}
 MAX_NOTE_COUNT_PER_AUTHOR = 2000
 

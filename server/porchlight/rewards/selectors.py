@@ -1,15 +1,8 @@
-from uuid import UUID
-
 from django.db.models import Q, QuerySet
 
-from porchlight.families.models import HOUSEHOLD_ROLES, PARENT_ROLES, Member
-from porchlight.families.selectors import get_active_members
+from porchlight.families.models import HOUSEHOLD_ROLES, Member
 from porchlight.rewards.models import PointTransaction, Redemption, Reward
 from porchlight.sync.registry import get_history_cutoff
-
-
-def get_parents(family_id: UUID) -> QuerySet[Member]:
-    return get_active_members(family_id).filter(role__in=PARENT_ROLES)
 
 
 def get_visible_rewards(member: Member) -> QuerySet[Reward]:

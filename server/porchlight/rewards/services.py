@@ -7,6 +7,7 @@ from django.utils.translation import gettext as _
 from porchlight.core.errors import ConflictError
 from porchlight.families.models import Member
 from porchlight.families.roles import require_parent
+from porchlight.families.selectors import get_parents
 from porchlight.notifications.models import NotificationCategory
 from porchlight.notifications.services import send_notification
 from porchlight.rewards.models import (
@@ -17,7 +18,6 @@ from porchlight.rewards.models import (
     TransactionKind,
 )
 from porchlight.rewards.points import add_transaction, can_earn_points, get_balance
-from porchlight.rewards.selectors import get_parents
 from porchlight.sync.writes import FamilyWrite
 
 MAX_REWARD_COUNT = 100

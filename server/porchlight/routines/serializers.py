@@ -4,6 +4,7 @@ from uuid import UUID
 from django.utils.translation import gettext as _
 from rest_framework import serializers
 
+from porchlight.core.date_fields import ClockTimeField, WeekdaysField
 from porchlight.core.models import MAX_TITLE_LENGTH
 from porchlight.families.models import HOUSEHOLD_ROLES, Member
 from porchlight.routines.models import Routine, RoutineRun
@@ -19,9 +20,8 @@ class RoutineStepSerializer(serializers.Serializer):
 
 class RoutineSerializer(RecordSerializer):
     assignee_id = MemberIdField(allow_null=True)
-    weekdays = serializers.ListField(
-        child=serializers.IntegerField(min_value=1, max_value=7), min_length=1, max_length=7
-    )
+    weekdays = WeekdaysField(min_length=1)
+    reminder_time = ClockTimeField(required=False, allow_null=True)
     steps = serializers.ListField(
         child=RoutineStepSerializer(), min_length=1, max_length=MAX_STEP_COUNT
     )
@@ -47,9 +47,6 @@ class RoutineSerializer(RecordSerializer):
         if member.role not in HOUSEHOLD_ROLES:
             raise serializers.ValidationError(_("Routines are for children, parents and adults."))
         return member_id
-
-    def validate_weekdays(self, weekdays: list[int]) -> list[int]:
-        return sorted(set(weekdays))
 
     def validate_steps(self, steps: list[dict[str, Any]]) -> list[dict[str, str]]:
         # In a PATCH, DRF treats the fields of nested objects as optional too.

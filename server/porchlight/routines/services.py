@@ -1,11 +1,11 @@
 from datetime import date, timedelta
 from typing import Any
 from uuid import UUID, uuid4
-from zoneinfo import ZoneInfo
 
 from django.utils.translation import gettext as _
 
 from porchlight.core.errors import ForbiddenError
+from porchlight.core.limits import MAX_QUEUED_WRITE_AGE
 from porchlight.families.models import Member
 from porchlight.families.roles import require_parent
 from porchlight.families.tiers import require_capacity
@@ -14,9 +14,6 @@ from porchlight.rewards.points import add_transaction, can_earn_points
 from porchlight.routines.models import Routine, RoutineRun
 from porchlight.sync.serializers import is_record_id_taken
 from porchlight.sync.writes import FamilyWrite
-
-# The app's queue gives up on a write before it is this old.
-MAX_CHECK_AGE = timedelta(days=90)
 
 
 def create_routine(*, write: FamilyWrite, actor: Member, **fields: Any) -> Routine:
@@ -42,11 +39,10 @@ def delete_routine(routine: Routine, *, write: FamilyWrite, actor: Member) -> No
 
 def require_checkable_date(routine: Routine, *, actor: Member, run_date: date) -> None:
     today = actor.family.get_today()
-    first_date = today - MAX_CHECK_AGE
+    first_date = today - MAX_QUEUED_WRITE_AGE
     # A parent may have created the routine offline, days before the server stored it.
     if not actor.is_parent:
-        created_on = routine.created_at.astimezone(ZoneInfo(actor.family.time_zone)).date()
-        first_date = max(first_date, created_on)
+        first_date = max(first_date, actor.family.get_local_date(routine.created_at))
     if not first_date <= run_date <= today or run_date.isoweekday() not in routine.weekdays:
         raise ForbiddenError(
             code="date_not_checkable", message=_("This routine can’t be checked on that day.")

@@ -1,9 +1,6 @@
-from uuid import UUID
-
 from django.db.models import Q, QuerySet
 
-from porchlight.families.models import PARENT_ROLES, Member, Role
-from porchlight.families.selectors import get_active_members
+from porchlight.families.models import Member, Role
 from porchlight.safety.models import ChildLocation, LocationRequest, SafePlace, SafetyAlert
 
 
@@ -31,10 +28,6 @@ def get_visible_requests(member: Member) -> QuerySet[LocationRequest]:
 
 def get_visible_alerts(member: Member) -> QuerySet[SafetyAlert]:
     return SafetyAlert.objects.filter(build_audience_filter(member))
-
-
-def get_parents(family_id: UUID) -> QuerySet[Member]:
-    return get_active_members(family_id).filter(role__in=PARENT_ROLES)
 
 
 def is_active_child(member: Member) -> bool:

@@ -4,7 +4,7 @@ from typing import Any
 from django.utils.translation import gettext as _
 from rest_framework import serializers
 
-from porchlight.core.clock_fields import CalendarDateField, ClockTimeField
+from porchlight.core.date_fields import CalendarDateField, ClockTimeField
 from porchlight.school.models import Grade, SchoolContact, SchoolNote, SchoolPeriod
 from porchlight.school.selectors import get_visible_children
 from porchlight.sync.serializers import RecordIdField, RecordSerializer

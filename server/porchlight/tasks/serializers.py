@@ -1,9 +1,9 @@
-from datetime import datetime
 from uuid import UUID
 
-from django.utils.translation import gettext as _
+from django.utils.translation import gettext_lazy as _
 from rest_framework import serializers
 
+from porchlight.core.date_fields import MAX_YEAR, YearRangeValidator
 from porchlight.families.models import Member
 from porchlight.media.fields import MediaKeyField
 from porchlight.sync.serializers import (
@@ -15,7 +15,9 @@ from porchlight.sync.serializers import (
 from porchlight.tasks.models import MAX_REASON_LENGTH, Task
 from porchlight.tasks.selectors import get_visible_pets, is_assignable
 
-DUE_YEARS = range(2000, 2101)
+validate_due_year = YearRangeValidator(
+    2000, MAX_YEAR, _("Choose a due date between 2000 and 2100.")
+)
 
 
 def filter_assignable_ids(member_ids: list[UUID]) -> list[UUID]:
@@ -59,17 +61,13 @@ class TaskSerializer(RecordSerializer):
             "created_at",
             *read_only_fields,
         ]
+        extra_kwargs = {"due_at": {"validators": [validate_due_year]}}
 
     def validate_assignee_id(self, member_id: UUID | None) -> UUID | None:
         return member_id if member_id and filter_assignable_ids([member_id]) else None
 
     def validate_rotation_ids(self, member_ids: list[UUID]) -> list[UUID]:
         return filter_assignable_ids(member_ids)
-
-    def validate_due_at(self, due_at: datetime | None) -> datetime | None:
-        if due_at and due_at.year not in DUE_YEARS:
-            raise serializers.ValidationError(_("Choose a due date between 2000 and 2100."))
-        return due_at
 
 
 class CompleteTaskSerializer(serializers.Serializer):

@@ -1,33 +1,32 @@
 from collections.abc import Iterable
-from datetime import datetime, timedelta
+from datetime import datetime
 from typing import Any
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from django.utils import timezone
 from django.utils.translation import gettext as _
 
 from porchlight.core.errors import ApiError, ConflictError, ForbiddenError
-from porchlight.families.models import PARENT_ROLES, Member, Role
-from porchlight.families.roles import require_parent, require_role
+from porchlight.core.limits import MAX_QUEUED_WRITE_AGE
+from porchlight.families.models import AUTHOR_ROLES, Member
+from porchlight.families.roles import require_parent, require_parent_or_creator, require_role
+from porchlight.families.selectors import get_parents
 from porchlight.notifications.models import NotificationCategory
 from porchlight.notifications.services import send_notification
 from porchlight.rewards.models import PointTransaction, TransactionKind
 from porchlight.rewards.points import add_transaction, can_earn_points, get_balance
-from porchlight.rewards.selectors import get_parents
 from porchlight.sync.writes import FamilyWrite
 from porchlight.tasks.models import Repeat, Task, TaskStatus
 from porchlight.tasks.recurrence import create_successor
 from porchlight.tasks.selectors import is_assignable
 
 MAX_OPEN_TASK_COUNT = 2000
-# The app's queue gives up on a write before it is this old.
-MAX_COMPLETION_AGE = timedelta(days=90)
 
 
 def require_task_editor(task: Task, actor: Member) -> None:
     """An adult edits the tasks that they created, until a parent puts points on one."""
-    if actor.role != Role.ADULT or task.created_by_id != actor.id or task.points > 0:
+    require_parent_or_creator(actor, task.created_by_id)
+    if task.points > 0:
         require_parent(actor)
 
 
@@ -57,7 +56,7 @@ def notify_assignee(task: Task, *, write: FamilyWrite, actor: Member, type: str)
 
 
 def create_task(*, write: FamilyWrite, actor: Member, **fields: Any) -> Task:
-    require_role(actor, *PARENT_ROLES, Role.ADULT)
+    require_role(actor, *AUTHOR_ROLES)
     if fields.get("points"):
         require_parent(actor)
     open_tasks = Task.objects.filter(family=write.family, status=TaskStatus.OPEN)
@@ -108,8 +107,8 @@ def complete_task(
     if task.status != TaskStatus.OPEN:
         return
     now = timezone.now()
-    completed_at = max(min(completed_at or now, now), now - MAX_COMPLETION_AGE)
-    completed_on = completed_at.astimezone(ZoneInfo(write.family.time_zone)).date()
+    completed_at = max(min(completed_at or now, now), now - MAX_QUEUED_WRITE_AGE)
+    completed_on = write.family.get_local_date(completed_at)
     is_early = task.available_on is not None and completed_on < task.available_on
     if is_early and task.points > 0 and not actor.is_parent:
         raise ForbiddenError(

@@ -5,12 +5,12 @@ from django.utils.translation import gettext_lazy as _
 from rest_framework import serializers
 
 from porchlight.accounts.passwords import validate_new_password
+from porchlight.core.date_fields import MIN_YEAR
 from porchlight.families.models import Member, Role
 from porchlight.families.roles import PERMISSION_NAMES
 from porchlight.sync.serializers import RecordSerializer
 
 PRIVATE_MEMBER_FIELDS = ("permissions", "birth_year", "points_balance")
-MIN_BIRTH_YEAR = 1900
 
 validate_emoji = RegexValidator(r"^[^\w\s]+$", _("Choose an emoji."))
 
@@ -54,7 +54,7 @@ class MemberSerializer(RecordSerializer):
 
     def validate_birth_year(self, birth_year: int | None) -> int | None:
         current_year = self.context["member"].family.get_today().year
-        if birth_year is not None and not MIN_BIRTH_YEAR <= birth_year <= current_year:
+        if birth_year is not None and not MIN_YEAR <= birth_year <= current_year:
             raise serializers.ValidationError(_("Enter a year between 1900 and this year."))
         return birth_year
 

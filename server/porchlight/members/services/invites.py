@@ -10,9 +10,9 @@ from django.utils.translation import gettext as _
 
 from porchlight.accounts.models import User
 from porchlight.core.errors import ConflictError, NotFoundError
-from porchlight.families.models import PARENT_ROLES, Member, Role
+from porchlight.families.models import Member, Role
 from porchlight.families.roles import require_parent
-from porchlight.families.selectors import get_active_members
+from porchlight.families.selectors import get_active_members, get_parents
 from porchlight.members.models import INVITE_CODE_LENGTH, Invite
 from porchlight.members.services.accounts import lock_user
 from porchlight.members.services.families import require_can_join
@@ -141,7 +141,7 @@ def accept_invite(*, user: User, code: str, display_name: str) -> Member:
             type="member_joined",
             category=NotificationCategory.FAMILY,
             record=member,
-            recipients=get_active_members(invite.family_id).filter(role__in=PARENT_ROLES),
+            recipients=get_parents(invite.family_id),
             actor=member,
         )
         return member

@@ -5,9 +5,9 @@ from django.utils.translation import gettext as _
 from porchlight.accounts.models import User
 from porchlight.accounts.passwords import replace_password
 from porchlight.core.errors import ConflictError, ForbiddenError
-from porchlight.families.models import PARENT_ROLES, Member, MemberColor, MemberStatus, Role
+from porchlight.families.models import Member, MemberColor, MemberStatus, Role
 from porchlight.families.roles import PERMISSION_NAMES, get_default_permissions, require_parent
-from porchlight.families.selectors import get_active_members
+from porchlight.families.selectors import get_active_members, get_parents
 from porchlight.families.tiers import require_capacity
 from porchlight.sync.writes import FamilyWrite
 
@@ -43,8 +43,7 @@ def require_active_child(member: Member) -> None:
 
 def require_demotable(member: Member) -> None:
     """Refuse to remove or demote the family's only parent, or its owner."""
-    parents = get_active_members(member.family_id).filter(role__in=PARENT_ROLES)
-    if not parents.exclude(id=member.id).exists():
+    if not get_parents(member.family_id).exclude(id=member.id).exists():
         raise ConflictError(
             code="last_parent",
             message=_("A family needs at least one parent. Make someone else a parent first."),

@@ -8,10 +8,11 @@ from rest_framework.exceptions import ValidationError
 from porchlight.core.errors import ApiError, ConflictError
 from porchlight.families.models import Member, Role
 from porchlight.families.roles import require_parent, require_role
+from porchlight.families.selectors import get_parents
 from porchlight.notifications.models import NotificationCategory
 from porchlight.notifications.services import send_notification
 from porchlight.safety.models import ALERT_RETENTION, AlertKind, SafePlace, SafetyAlert
-from porchlight.safety.selectors import can_share_location, get_parents
+from porchlight.safety.selectors import can_share_location
 from porchlight.sync.writes import FamilyWrite
 
 MANUAL_KINDS = (AlertKind.PICKUP, AlertKind.ARRIVED)

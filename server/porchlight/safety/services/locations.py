@@ -9,6 +9,7 @@ from django.utils.translation import gettext as _
 from porchlight.core.errors import ConflictError
 from porchlight.families.models import Member, Role
 from porchlight.families.roles import require_parent, require_role
+from porchlight.families.selectors import get_parents
 from porchlight.notifications.models import NotificationCategory
 from porchlight.notifications.services import send_notification
 from porchlight.safety.models import (
@@ -18,7 +19,7 @@ from porchlight.safety.models import (
     LocationRequest,
     RequestStatus,
 )
-from porchlight.safety.selectors import can_share_location, get_parents
+from porchlight.safety.selectors import can_share_location
 from porchlight.sync.writes import FamilyWrite
 
 
