@@ -3,6 +3,7 @@ from importlib import import_module
 import pytest
 from django.apps import apps
 
+from tests.billing.fake_apple import APP_ID, BUNDLE_ID, FakeApple
 from tests.support.clients import FamilyClient
 from tests.support.families import create_family
 
@@ -35,3 +36,15 @@ def parent_client(demo):
 @pytest.fixture
 def child_client(demo):
     return FamilyClient(demo.child)
+
+
+@pytest.fixture
+def apple(settings, tmp_path):
+    """Configures the App Store verifier to trust this fake's signatures."""
+    fake = FakeApple()
+    root_file = tmp_path / "root.cer"
+    root_file.write_bytes(fake.root)
+    settings.APP_STORE_ROOT_CERTIFICATE_FILE = str(root_file)
+    settings.APP_STORE_BUNDLE_ID = BUNDLE_ID
+    settings.APP_STORE_APP_ID = str(APP_ID)
+    return fake

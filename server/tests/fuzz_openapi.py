@@ -16,7 +16,9 @@ from dev.tokens import issue_tokens
 from porchlight.sync.serializers import MemberIdsField, RecordIdField
 from tests.support.routes import generate_value, get_family_routes, list_visible_records
 
-schema = schemathesis.openapi.from_path(settings.SERVER_DIRECTORY / "openapi.yaml")
+# A method that a route lacks is refused before any of Porchlight's code runs.
+config = schemathesis.Config.from_dict({"phases": {"coverage": {"unexpected-methods": []}}})
+schema = schemathesis.openapi.from_path(settings.SERVER_DIRECTORY / "openapi.yaml", config=config)
 application = get_wsgi_application()
 
 ROUTES = {
@@ -50,6 +52,7 @@ def insert_real_ids(case, member):
             case.body[name] = generate_value(name, field, {}, member, Random(str(case.body)))
 
 
+@pytest.mark.usefixtures("apple")
 @schema.parametrize()
 @hypothesis.settings(max_examples=20, deadline=None, suppress_health_check=hypothesis.HealthCheck)
 def test_response_is_documented_and_no_server_error(case, parent):

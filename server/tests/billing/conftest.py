@@ -4,7 +4,6 @@ import pytest
 
 from porchlight.config.settings import billing as production_settings
 from porchlight.families.models import Tier
-from tests.billing.fake_apple import APP_ID, BUNDLE_ID, FakeApple
 from tests.billing.fake_google import PACKAGE_NAME, FakeGoogle
 from tests.support.families import create_family
 
@@ -27,17 +26,6 @@ def demo(_prepare_storage):
 @pytest.fixture
 def other_demo(_prepare_storage):
     return create_family(tier=Tier.FREE, with_records=False)
-
-
-@pytest.fixture
-def apple(settings, tmp_path):
-    fake = FakeApple()
-    root_file = tmp_path / "root.cer"
-    root_file.write_bytes(fake.root)
-    settings.APP_STORE_ROOT_CERTIFICATE_FILE = str(root_file)
-    settings.APP_STORE_BUNDLE_ID = BUNDLE_ID
-    settings.APP_STORE_APP_ID = str(APP_ID)
-    return fake
 
 
 @pytest.fixture
