@@ -6284,7 +6284,7 @@ components:
           format: date
         scheduled_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$
         scheduled_at:
           type: string
           format: date-time
@@ -6320,7 +6320,7 @@ components:
           format: date
         scheduled_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$
         taken_at:
           type: string
           format: date-time
@@ -6913,7 +6913,7 @@ components:
           type: array
           items:
             type: string
-            format: time
+            pattern: ^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$
           maxItems: 12
         weekdays:
           type: array
@@ -6926,7 +6926,7 @@ components:
           minItems: 1
         time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$
           nullable: true
         reminder_minutes:
           type: integer
@@ -6988,7 +6988,7 @@ components:
           type: array
           items:
             type: string
-            format: time
+            pattern: ^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$
           maxItems: 12
         weekdays:
           type: array
@@ -7001,7 +7001,7 @@ components:
           minItems: 1
         time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$
           nullable: true
         reminder_minutes:
           type: integer
@@ -8454,7 +8454,7 @@ components:
           type: array
           items:
             type: string
-            format: time
+            pattern: ^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$
           maxItems: 12
         weekdays:
           type: array
@@ -8467,7 +8467,7 @@ components:
           minItems: 1
         time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$
           nullable: true
         reminder_minutes:
           type: integer
@@ -8666,7 +8666,7 @@ components:
           minimum: 0
         reminder_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$
           nullable: true
     PatchedSafePlaceRequest:
       type: object
@@ -8746,10 +8746,10 @@ components:
           description: 'ISO weekday: 1 is Monday and 7 is Sunday.'
         start_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$
         end_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$
           nullable: true
         subject:
           type: string
@@ -9133,7 +9133,7 @@ components:
           minimum: 0
         reminder_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$
           nullable: true
         created_at:
           type: string
@@ -9184,7 +9184,7 @@ components:
           minimum: 0
         reminder_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$
           nullable: true
       required:
       - assignee_id
@@ -9542,10 +9542,10 @@ components:
           description: 'ISO weekday: 1 is Monday and 7 is Sunday.'
         start_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$
         end_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$
           nullable: true
         subject:
           type: string
@@ -9584,10 +9584,10 @@ components:
           description: 'ISO weekday: 1 is Monday and 7 is Sunday.'
         start_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$
         end_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$
           nullable: true
         subject:
           type: string
