@@ -8,6 +8,7 @@ jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { DATE: 'date', DAILY: 'daily', WEEKLY: 'weekly' },
   scheduleNotificationAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
   getPermissionsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
@@ -77,4 +78,14 @@ test.each([
   );
 
   expect(await createPush().getPermission()).toBe(expected);
+});
+
+test('the monitoring notice reaches the tray without a banner', async () => {
+  createPush().onReceive(jest.fn());
+  const handler = mocked.setNotificationHandler.mock.lastCall![0]!;
+  const notice = { request: { content: { data: {} } } } as Notifications.Notification;
+
+  const behavior = await handler.handleNotification(notice);
+
+  expect(behavior).toMatchObject({ shouldShowList: true, shouldShowBanner: false });
 });

@@ -98,7 +98,8 @@ export function createPush(): Push {
           const showsBanner = message !== null && callback(message).showsBanner;
           return {
             shouldShowBanner: showsBanner,
-            shouldShowList: showsBanner,
+            // The location adapter's monitoring notice has no message, and must reach the tray.
+            shouldShowList: message === null || showsBanner,
             shouldPlaySound: showsBanner,
             shouldSetBadge: false,
           };
