@@ -59,10 +59,10 @@ const config: ExpoConfig = {
       backgroundColor: BRAND_COLOR,
     },
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    // Libraries declare these for features that the app does not use.
+    // Libraries declare these for features that the app does not use. WRITE_EXTERNAL_STORAGE stays,
+    // because expo-image-picker opens no camera without it on Android 9 and earlier.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.FOREGROUND_SERVICE',
       'android.permission.USE_BIOMETRIC',

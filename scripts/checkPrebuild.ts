@@ -22,6 +22,8 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'SCHEDULE_EXACT_ALARM',
   'VIBRATE',
   'WRITE_CALENDAR',
+  // Requested only on Android 9 and earlier, for the camera.
+  'WRITE_EXTERNAL_STORAGE',
 ];
 const EXPECTED_BLOCKED_PERMISSIONS = [
   'FOREGROUND_SERVICE',
@@ -30,7 +32,6 @@ const EXPECTED_BLOCKED_PERMISSIONS = [
   'SYSTEM_ALERT_WINDOW',
   'USE_BIOMETRIC',
   'USE_FINGERPRINT',
-  'WRITE_EXTERNAL_STORAGE',
 ];
 const EXPECTED_PURPOSE_KEYS = [
   // iOS 16 has no write-only calendar access, and shows this one.
