@@ -1,4 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
@@ -8,24 +9,30 @@ import { Button, Sheet } from '@/components';
 import { uses24HourClock } from '@/lib/dates';
 import { useTheme } from '@/theme';
 
-export function DatePicker({ mode, label, value, onChange, onClose }: DatePickerProps) {
+/** Opens the dialog once. The library's component resets its selection on every render. */
+function AndroidDatePicker({ mode, value, onChange, onClose }: DatePickerProps) {
+  const [initialValue] = useState(value);
+  const handleClose = useEffectEvent((date?: Date) => {
+    onClose();
+    if (date) onChange(date);
+  });
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode,
+      value: initialValue,
+      is24Hour: uses24HourClock(),
+      onDismiss: () => handleClose(),
+      onValueChange: (_event, date) => handleClose(date),
+    });
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode, initialValue]);
+  return null;
+}
+
+function IosDatePicker({ mode, label, value, onChange, onClose }: DatePickerProps) {
   const { t, i18n } = useTranslation();
   const theme = useTheme();
-
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        mode={mode}
-        value={value}
-        is24Hour={uses24HourClock()}
-        onDismiss={onClose}
-        onValueChange={(_event, date) => {
-          onClose();
-          onChange(date);
-        }}
-      />
-    );
-  }
   return (
     <Sheet title={label} onClose={onClose}>
       <DateTimePicker
@@ -41,5 +48,13 @@ export function DatePicker({ mode, label, value, onChange, onClose }: DatePicker
       />
       <Button label={t('common.done')} onPress={onClose} />
     </Sheet>
+  );
+}
+
+export function DatePicker(props: DatePickerProps) {
+  return Platform.OS === 'android' ? (
+    <AndroidDatePicker {...props} />
+  ) : (
+    <IosDatePicker {...props} />
   );
 }
