@@ -15,3 +15,10 @@ test('getWallClock gives the date in the zone, not in UTC', () => {
 
   expect(wallClock).toEqual({ date: '2027-01-13', time: '12:30' });
 });
+
+test.each([
+  ['2027-03-28T00:59:00Z', '01:59'],
+  ['2027-03-28T01:00:00Z', '03:00'],
+])('getWallClock reads %s, on the day of a transition, as %s', (instant, expectedTime) => {
+  expect(getWallClock(new Date(instant), 'Europe/Berlin').time).toBe(expectedTime);
+});

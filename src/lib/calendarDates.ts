@@ -4,9 +4,23 @@ import { tzOffset } from '@date-fns/tz/tzOffset';
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 
+/** Hermes answers each Intl call through the system's formatter, which is slow. */
+const dayStartOffsets = new Map<string, number>();
+
+/** The zone's offset in minutes at the start of the UTC day that is dayIndex days after 1970. */
+function getDayStartOffset(timeZone: string, dayIndex: number): number {
+  const key = `${timeZone}/${dayIndex}`;
+  const offset = dayStartOffsets.get(key) ?? tzOffset(timeZone, new Date(dayIndex * DAY_MS));
+  dayStartOffsets.set(key, offset);
+  return offset;
+}
+
 function getOffsetMs(timeZone: string, timestamp: number): number {
   const date = new Date(timestamp);
-  const offsetMinutes = tzOffset(timeZone, date);
+  const dayIndex = Math.floor(timestamp / DAY_MS);
+  const dayStartOffset = getDayStartOffset(timeZone, dayIndex);
+  const hasTransition = dayStartOffset !== getDayStartOffset(timeZone, dayIndex + 1);
+  const offsetMinutes = hasTransition ? tzOffset(timeZone, date) : dayStartOffset;
   // tzOffset returns NaN for a zone that is newer than the phone's system.
   return (Number.isNaN(offsetMinutes) ? -date.getTimezoneOffset() : offsetMinutes) * MINUTE_MS;
 }
