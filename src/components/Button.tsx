@@ -8,7 +8,7 @@ import { type ColorName, radius, size, spacing, type Theme, useTheme } from '@/t
 
 type Variant = 'filled' | 'tinted' | 'plain';
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   /** Read instead of label, when label alone is ambiguous: "Redeem Ice cream". */
   accessibilityLabel?: string;

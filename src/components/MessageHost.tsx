@@ -6,6 +6,7 @@ import { Modal, Snackbar } from 'react-native-paper';
 
 import { Button } from './Button';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 import { useConfirmation } from '@/store/confirmation';
 import { hideToast, TOAST_DURATION_MS, useToast } from '@/store/toast';
@@ -25,6 +26,7 @@ function ToastView() {
   const { t } = useTranslation();
   const styles = useStyles();
   const toast = useToast((state) => state.toast);
+  useAnnouncement(toast?.message);
   if (!toast) return null;
   const { onUndo } = toast;
   return (

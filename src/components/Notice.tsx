@@ -27,6 +27,7 @@ export function Notice({
   return (
     <View
       role={color === 'error' ? 'alert' : undefined}
+      aria-live={color === 'error' ? 'polite' : undefined}
       style={[styles.notice, { backgroundColor }]}
     >
       <View style={styles.content}>

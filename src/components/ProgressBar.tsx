@@ -17,6 +17,7 @@ export function ProgressBar({ label, progress, color = 'primary', isOnBrand }: P
   const fillStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%`) }));
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -10,7 +10,7 @@ export function Skeleton({ rowCount = 4 }: { rowCount?: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View role="progressbar" aria-label={t('common.loading')}>
+    <View accessible role="progressbar" aria-label={t('common.loading')}>
       <Card>
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} style={styles.row}>

@@ -34,3 +34,4 @@ export * from './SwipeToDelete';
 export * from './Tabs';
 export * from './Text';
 export * from './Touchable';
+export * from './useAnnouncement';

@@ -9,6 +9,7 @@ import { FEATURES } from './features';
 import { useSessionLifecycle } from './sessionLifecycle';
 
 import { MessageHost } from '@/components/MessageHost';
+import { ModalBackground } from '@/components/ModalBackground';
 import { ChooseFamilyScreen } from '@/features/onboarding/ChooseFamilyScreen';
 import { WelcomeScreen } from '@/features/onboarding/WelcomeScreen';
 import { FirstSyncScreen } from '@/features/sync/FirstSyncScreen';
@@ -65,23 +66,28 @@ export function RootNavigator({ overlay }: { overlay?: ReactNode }) {
           documentTitle={{ enabled: false }}
           onReady={SplashScreen.hide}
         >
-          <Portal.Host>
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
-              {!isSignedIn && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
-              {isSignedIn && !replica && (
-                <Stack.Screen name="Start" component={ChooseFamilyScreen} />
-              )}
-              {replica && !hasRecords && (
-                <Stack.Screen name="FirstSync" component={FirstSyncScreen} />
-              )}
-              {hasRecords && <Stack.Screen name="Tabs" component={TabNavigator} />}
-              {hasRecords && renderScreens('screens')}
-              {hasRecords && renderScreens('editors')}
-              {isSignedIn && renderScreens('accountScreens')}
-            </Stack.Navigator>
-            {hasRecords && FEATURES.map(({ Overlay }, index) => Overlay && <Overlay key={index} />)}
-            {overlay}
-          </Portal.Host>
+          <ModalBackground coveredBy="dialog">
+            <Portal.Host>
+              <ModalBackground coveredBy="sheet">
+                <Stack.Navigator screenOptions={{ headerShown: false }}>
+                  {!isSignedIn && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
+                  {isSignedIn && !replica && (
+                    <Stack.Screen name="Start" component={ChooseFamilyScreen} />
+                  )}
+                  {replica && !hasRecords && (
+                    <Stack.Screen name="FirstSync" component={FirstSyncScreen} />
+                  )}
+                  {hasRecords && <Stack.Screen name="Tabs" component={TabNavigator} />}
+                  {hasRecords && renderScreens('screens')}
+                  {hasRecords && renderScreens('editors')}
+                  {isSignedIn && renderScreens('accountScreens')}
+                </Stack.Navigator>
+              </ModalBackground>
+              {hasRecords &&
+                FEATURES.map(({ Overlay }, index) => Overlay && <Overlay key={index} />)}
+              {overlay}
+            </Portal.Host>
+          </ModalBackground>
         </NavigationContainer>
       </ReplicaContext>
       <MessageHost />

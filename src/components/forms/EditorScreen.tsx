@@ -7,6 +7,7 @@ import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
+import { useAnnouncement } from '../useAnnouncement';
 
 import { getErrorMessage } from '@/lib/api/client';
 import { ApiError, hasErrorCode } from '@/lib/api/errors';
@@ -47,6 +48,7 @@ export function EditorScreen<Values extends FieldValues>(props: EditorScreenProp
   const navigation = useNavigation();
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
   const phase = useRef<'editing' | 'finishing'>('editing');
+  useAnnouncement(errors.root?.message);
 
   usePreventRemove(isDirty, async ({ data }) => {
     if (phase.current === 'editing') {

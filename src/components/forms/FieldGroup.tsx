@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 
 import { spacing } from '@/theme';
 
@@ -24,10 +25,12 @@ export function FieldGroup({ label, hint, error, children }: FieldGroupProps) {
 }
 
 export function FieldMessage({ hint, error }: { hint?: string; error?: string }) {
+  useAnnouncement(error);
   if (!error && !hint) return null;
   return (
     <Text
       role={error ? 'alert' : undefined}
+      accessibilityLiveRegion={error ? 'polite' : undefined}
       variant="detail"
       color={error ? 'error' : 'secondaryText'}
     >

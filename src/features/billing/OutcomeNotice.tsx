@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { Outcome } from './purchases';
 
-import { type IconName, Notice } from '@/components';
+import { type IconName, Notice, useAnnouncement } from '@/components';
 import type { ColorName } from '@/theme';
 
 const SUCCESS = { icon: 'checkmark-circle', color: 'lists' } as const;
@@ -30,6 +30,7 @@ export function OutcomeNotice({ outcome }: { outcome: Outcome }) {
   const tier = 'tier' in outcome ? t(`billing.tiers.${outcome.tier}`) : '';
   const message =
     outcome.type === 'refused' ? outcome.message : t(`billing.outcomes.${outcome.type}`, { tier });
+  useAnnouncement(message);
   return (
     <View aria-live="polite">
       <Notice message={message} {...APPEARANCES[outcome.type]} />

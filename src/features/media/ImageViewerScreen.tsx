@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type SwipeDirection, ZoomableView } from './ZoomableView';
 import { useMediaSource } from './useMediaSource';
 
-import { Button, Icon, IconButton, Text } from '@/components';
+import { Button, Icon, IconButton, Text, useAnnouncement } from '@/components';
 import type { ScreenProps } from '@/lib/navigation';
 import { brand, radius, spacing, useTheme } from '@/theme';
 
@@ -46,7 +46,13 @@ function Photo({ mediaKey, label, onSwipe }: PhotoProps) {
   }
   return (
     <View style={styles.center}>
-      {!isLoaded && <ActivityIndicator aria-label={t('common.loading')} color={colors.onBrand} />}
+      {!isLoaded && (
+        <ActivityIndicator
+          accessible
+          accessibilityLabel={t('common.loading')}
+          color={colors.onBrand}
+        />
+      )}
       <ZoomableView onSwipe={onSwipe}>
         <Image
           key={media.loaderKey}
@@ -75,6 +81,7 @@ export function ImageViewerScreen({ route }: ScreenProps<'ImageViewer'>) {
   const hasPrevious = index > 0;
   const hasNext = index < mediaKeys.length - 1;
   const position = t('media.position', { number: index + 1, total: mediaKeys.length });
+  useAnnouncement(position);
 
   function handleSwipe(direction: SwipeDirection): void {
     if (direction === 'down') navigation.goBack();
@@ -99,7 +106,7 @@ export function ImageViewerScreen({ route }: ScreenProps<'ImageViewer'>) {
             isDisabled={!hasPrevious}
             onPress={() => setIndex(index - 1)}
           />
-          <Text variant="label" color="onBrand" aria-live="polite">
+          <Text variant="label" color="onBrand" accessibilityLiveRegion="polite">
             {position}
           </Text>
           <IconButton

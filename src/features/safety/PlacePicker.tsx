@@ -80,7 +80,7 @@ export function PlacePicker({ form }: { form: UseFormReturn<PlaceValues> }) {
           hint={radius_m < MIN_RELIABLE_RADIUS_M ? undefined : t('safety.radiusHint')}
         >
           <Slider
-            aria-label={t('safety.radius')}
+            accessibilityLabel={t('safety.radius')}
             minimumValue={MIN_RADIUS_M}
             maximumValue={MAX_RADIUS_M}
             step={RADIUS_STEP_M}

@@ -34,7 +34,7 @@ function GoogleMapView({ label, bounds, circles, markers, onPress }: MapViewProp
   return (
     <NativeMapView
       ref={mapRef}
-      aria-label={label}
+      accessibilityLabel={label}
       provider={PROVIDER_GOOGLE}
       initialRegion={region}
       userInterfaceStyle={isDark ? 'dark' : 'light'}
