@@ -1,5 +1,6 @@
 import { withOfflineSwitch } from './fakes/network';
 
+import { setNativeAppearance } from '@/platform/adapters/appearance';
 import { DatePicker } from '@/platform/adapters/datePicker';
 import { createDocuments } from '@/platform/adapters/documents';
 import { createImages } from '@/platform/adapters/images';
@@ -16,5 +17,6 @@ export function createServices(fakes: Services): Services {
     images: createImages(),
     network: withOfflineSwitch(createNetwork(fakes.apiUrl)),
     secureStorage,
+    setNativeAppearance,
   };
 }

@@ -36,5 +36,6 @@ export function createFakeServices(apiUrl: string): Services {
     network: withOfflineSwitch(browserNetwork),
     push: fakePush,
     secureStorage: fakeSecureStorage,
+    setNativeAppearance: () => undefined,
   };
 }

@@ -4,6 +4,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import * as searchIndex from '@/features/search/searchIndex';
 import { openDestination } from '@/lib/navigation';
 import { enqueueMutation } from '@/store/mutations';
+import { updatePreferences } from '@/store/preferences';
 
 test('a screen that crashes shows a way back, and keeps the queue', async () => {
   const { replica } = await renderApp();
@@ -18,4 +19,13 @@ test('a screen that crashes shows a way back, and keeps the queue', async () => 
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
   expect(replica.store.getState().unsentMutations).toHaveLength(1);
+});
+
+test("the chosen appearance also applies to the system's own controls", async () => {
+  const setNativeAppearance = jest.fn();
+  await renderApp({ services: { setNativeAppearance } });
+
+  await act(() => updatePreferences({ appearance: 'dark' }));
+
+  expect(setNativeAppearance.mock.calls).toEqual([['dark']]);
 });

@@ -11,6 +11,7 @@ import { RootNavigator } from '@/navigation/RootNavigator';
 import { sessionListener } from '@/navigation/sessionLifecycle';
 import { configureServices, type Services } from '@/platform/services';
 import { useConnection } from '@/store/connection';
+import { usePreferences } from '@/store/preferences';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
 /**
@@ -22,6 +23,9 @@ export function createApp(services: Services, overlay?: ReactNode): ComponentTyp
   configureSession(sessionListener);
   for (const feature of FEATURES) feature.configure?.();
   services.network.subscribe((isConnected) => useConnection.setState({ isConnected }));
+  usePreferences.subscribe(({ appearance }, previous) => {
+    if (appearance !== previous.appearance) services.setNativeAppearance(appearance);
+  });
 
   return function App() {
     return (

@@ -1,3 +1,4 @@
+import { setNativeAppearance } from './adapters/appearance';
 import { createBilling } from './adapters/billing';
 import { createCrashReporter } from './adapters/crashReporter';
 import { DatePicker } from './adapters/datePicker';
@@ -26,5 +27,6 @@ export function createPhoneServices(apiUrl: string): Services {
     network: createNetwork(baseUrl),
     push: createPush(),
     secureStorage,
+    setNativeAppearance,
   };
 }

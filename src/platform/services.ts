@@ -1,3 +1,4 @@
+import type { SetNativeAppearance } from './interfaces/appearance';
 import type { Billing } from './interfaces/billing';
 import type { CrashReporter } from './interfaces/crashReporter';
 import type { DatePicker } from './interfaces/datePicker';
@@ -25,6 +26,7 @@ export interface Services {
   network: Network;
   push: Push;
   secureStorage: SecureStorage;
+  setNativeAppearance: SetNativeAppearance;
 }
 
 let configuredServices: Services | null = null;

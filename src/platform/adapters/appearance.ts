@@ -1,0 +1,6 @@
+import { Appearance } from 'react-native';
+
+import type { SetNativeAppearance } from '../interfaces/appearance';
+
+export const setNativeAppearance: SetNativeAppearance = (appearance) =>
+  Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);

@@ -1,0 +1,2 @@
+/** Themes what the system draws in the app: picker dialogs, share sheets and the navigation bar. */
+export type SetNativeAppearance = (appearance: 'system' | 'light' | 'dark') => void;
