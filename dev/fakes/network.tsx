@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import { Card, SwitchRow } from '@/components';
+import { combineStopFunctions } from '@/lib/subscriptions';
 import type { Network } from '@/platform/interfaces/network';
 
 // The preview keeps the switch across a reload, so that an offline restart can be tried.
@@ -33,14 +34,13 @@ export function withOfflineSwitch(network: Network): Network {
     subscribe(listener) {
       let isConnected = true;
       const report = () => listener(isConnected && !useForcedOffline.getState().isForced);
-      const stopFunctions = [
+      return combineStopFunctions([
         useForcedOffline.subscribe(report),
         network.subscribe((value) => {
           isConnected = value;
           report();
         }),
-      ];
-      return () => stopFunctions.forEach((stop) => stop());
+      ]);
     },
   };
 }

@@ -5,6 +5,7 @@ import { i18n } from '@/i18n';
 import { callApi } from '@/lib/api/client';
 import { clearTokens, loadTokens, revokeTokens, useTokens } from '@/lib/api/tokens';
 import type { Me, Schemas } from '@/lib/api/types';
+import { createMutex } from '@/lib/mutex';
 import { Replica } from '@/lib/sync/Replica';
 import { createTransport } from '@/lib/sync/transport';
 import { loadPreferences } from '@/store/preferences';
@@ -27,14 +28,9 @@ export interface SessionListener {
 
 let listener: SessionListener;
 let restoration: Promise<void> | null = null;
-let lastOperation: Promise<unknown> = Promise.resolve();
 
 /** Session changes await storage and the network, so they run one after another. */
-function runExclusively(operation: () => Promise<void>): Promise<void> {
-  const result = lastOperation.then(operation);
-  lastOperation = result.catch(() => undefined);
-  return result;
-}
+const runExclusively = createMutex();
 
 export function configureSession(sessionListener: SessionListener): void {
   listener = sessionListener;

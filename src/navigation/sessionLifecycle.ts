@@ -6,6 +6,7 @@ import { FEATURES } from './features';
 import { i18n } from '@/i18n';
 import { sendPendingRevocation, useTokens } from '@/lib/api/tokens';
 import { endSession, refreshMe, restoreSession, type SessionListener } from '@/lib/session';
+import { combineStopFunctions } from '@/lib/subscriptions';
 import { startSyncTriggers } from '@/lib/sync/triggers';
 import { type LimitName, openSubscription } from '@/lib/tiers';
 import { getServices } from '@/platform/services';
@@ -36,12 +37,11 @@ function startSignedInWork(): () => void {
   // A failed refresh needs no message: the next resume repeats it.
   const reloadMe = () => void refreshMe().catch(() => undefined);
   i18n.on('languageChanged', reloadMe);
-  const stopFunctions = [
+  return combineStopFunctions([
     () => i18n.off('languageChanged', reloadMe),
     startSyncTriggers(reloadMe),
     ...FEATURES.map((feature) => feature.start?.(FEATURES)),
-  ];
-  return () => stopFunctions.forEach((stop) => stop?.());
+  ]);
 }
 
 /** Restores the session, and runs sync and each feature's work while a user is signed in. */

@@ -8,7 +8,7 @@ import { i18n, isLanguage, type Language } from '@/i18n';
 const PREFERENCES_KEY = 'preferences/v1';
 
 /** Settings of this phone, which outlast a sign-out. */
-export interface Preferences {
+interface Preferences {
   /** Null follows the phone's language. */
   language: Language | null;
   appearance: 'system' | 'light' | 'dark';

@@ -1,7 +1,6 @@
-import { AppState } from 'react-native';
-
 import { isOwnedReplica, recordLateTransaction } from './purchases';
 
+import { combineStopFunctions, subscribeToForeground } from '@/lib/subscriptions';
 import type { StoreTransaction } from '@/platform/interfaces/billing';
 import { getServices } from '@/platform/services';
 import { useConnection } from '@/store/connection';
@@ -26,11 +25,8 @@ async function recordUnfinishedTransactions(): Promise<void> {
 /** Sends unfinished transactions as they arrive, at launch, on resume and after reconnecting. */
 export function startTransactionRecovery(): () => void {
   void recordUnfinishedTransactions();
-  const appStateSubscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') void recordUnfinishedTransactions();
-  });
-  const stopFunctions = [
-    () => appStateSubscription.remove(),
+  return combineStopFunctions([
+    subscribeToForeground(() => void recordUnfinishedTransactions()),
     getServices().billing.onTransaction((transaction) => void tryRecording(transaction)),
     useConnection.subscribe((current, previous) => {
       const hasReconnected =
@@ -38,6 +34,5 @@ export function startTransactionRecovery(): () => void {
         (current.isServerReachable && !previous.isServerReachable);
       if (hasReconnected) void recordUnfinishedTransactions();
     }),
-  ];
-  return () => stopFunctions.forEach((stop) => stop());
+  ]);
 }

@@ -1,9 +1,8 @@
-import { AppState } from 'react-native';
-
 import { ImageViewerScreen } from './ImageViewerScreen';
 import { eraseAllImages, eraseFamilyImages, sweepOldFiles } from './savedFiles';
 
 import type { Feature } from '@/lib/feature';
+import { subscribeToAppState } from '@/lib/subscriptions';
 import { getServices } from '@/platform/services';
 
 declare module '@/lib/navigation' {
@@ -15,10 +14,9 @@ declare module '@/lib/navigation' {
 function startFileSweeps(): () => void {
   const sweepFiles = () => sweepOldFiles().catch(getServices().crashReporter.reportError);
   void sweepFiles();
-  const subscription = AppState.addEventListener('change', (state) => {
+  return subscribeToAppState((state) => {
     if (state === 'background') void sweepFiles();
   });
-  return () => subscription.remove();
 }
 
 export const mediaFeature: Feature = {

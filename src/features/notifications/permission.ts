@@ -1,9 +1,9 @@
-import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 import { CATEGORY_NAMES } from './categories';
 
 import { i18n } from '@/i18n';
+import { subscribeToForeground } from '@/lib/subscriptions';
 import type { PushLabels, PushPermission } from '@/platform/interfaces/push';
 import { getServices } from '@/platform/services';
 import { askConfirmation } from '@/store/confirmation';
@@ -35,9 +35,8 @@ export async function refreshPermission(): Promise<PushPermission> {
 
 export async function openExactAlarmSettings(): Promise<void> {
   await getServices().push.openExactAlarmSettings?.();
-  const subscription = AppState.addEventListener('change', (state) => {
-    if (state !== 'active') return;
-    subscription.remove();
+  const unsubscribe = subscribeToForeground(() => {
+    unsubscribe();
     usePushPermission.setState(({ alarmSettingsVisitCount }) => ({
       alarmSettingsVisitCount: alarmSettingsVisitCount + 1,
     }));

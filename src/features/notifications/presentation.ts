@@ -12,10 +12,7 @@ type Presenters = Partial<Record<string, NotificationPresenter>>;
 /** Every feature's presenters, by notification type. */
 export const usePresenters = create<{ presenters: Presenters }>(() => ({ presenters: {} }));
 
-export type PresentedFields = Pick<
-  Notification,
-  'type' | 'category' | 'ref_id' | 'actor_id' | 'params'
->;
+type PresentedFields = Pick<Notification, 'type' | 'category' | 'ref_id' | 'actor_id' | 'params'>;
 
 export function presentNotification(
   notification: PresentedFields,

@@ -1,8 +1,7 @@
-import { AppState } from 'react-native';
-
 import { usePushPermission } from './permission';
 
 import { callApi } from '@/lib/api/client';
+import { combineStopFunctions, subscribeToAppState } from '@/lib/subscriptions';
 import type { DeviceToken } from '@/platform/interfaces/push';
 import { getServices } from '@/platform/services';
 import { useConnection } from '@/store/connection';
@@ -29,9 +28,8 @@ export function startDeviceRegistration(): () => void {
     push.register().then(sendToken).catch(handleFailure);
   }
 
-  const appStateSubscription = AppState.addEventListener('change', registerIfNeeded);
   const stopFunctions = [
-    () => appStateSubscription.remove(),
+    subscribeToAppState(registerIfNeeded),
     push.onTokenChange((device) => void sendToken(device).catch(handleFailure)),
     usePushPermission.subscribe(registerIfNeeded),
     useConnection.subscribe((state, previous) => {
@@ -39,5 +37,5 @@ export function startDeviceRegistration(): () => void {
     }),
   ];
   registerIfNeeded();
-  return () => stopFunctions.forEach((stop) => stop());
+  return combineStopFunctions(stopFunctions);
 }

@@ -1,6 +1,4 @@
 /** What runs while a user is signed in: reminders, the icon badge, banners and taps. */
-import { AppState } from 'react-native';
-
 import { isPushSuppressed } from './hooks';
 import { discardPendingTap, findReplica, openMessage } from './opening';
 import {
@@ -16,6 +14,7 @@ import { countUnread } from './selectors';
 import { i18n } from '@/i18n';
 import type { Feature } from '@/lib/feature';
 import { ReminderScheduler } from '@/lib/reminders/ReminderScheduler';
+import { combineStopFunctions, subscribeToAppState } from '@/lib/subscriptions';
 import { getRecords } from '@/lib/sync/records';
 import type { PushMessage } from '@/platform/interfaces/push';
 import { getServices } from '@/platform/services';
@@ -100,7 +99,7 @@ export function startNotifications(features: readonly Feature[]): () => void {
   }
 
   const timer = setInterval(() => scheduler.requestFullPass(), FULL_PASS_INTERVAL_MS);
-  const appStateSubscription = AppState.addEventListener('change', (state) => {
+  const unsubscribeFromAppState = subscribeToAppState((state) => {
     if (state === 'active') refreshAll();
     // Timers stop in the background, where a pass that is still waiting would be lost.
     else void scheduler.flush();
@@ -108,7 +107,7 @@ export function startNotifications(features: readonly Feature[]): () => void {
   i18n.on('languageChanged', refreshAll);
   const stopFunctions = [
     () => clearInterval(timer),
-    () => appStateSubscription.remove(),
+    unsubscribeFromAppState,
     () => i18n.off('languageChanged', refreshAll),
     () => scheduler.stop(),
     discardPendingTap,
@@ -126,7 +125,7 @@ export function startNotifications(features: readonly Feature[]): () => void {
     startDeviceRegistration(),
   ];
   refreshAll();
-  return () => stopFunctions.forEach((stop) => stop());
+  return combineStopFunctions(stopFunctions);
 }
 
 /** The scheduler would cancel these too, but a membership can end while it is not running. */

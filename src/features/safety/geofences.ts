@@ -8,6 +8,7 @@ import { findLocation } from './selectors';
 import type { SafePlace } from './types';
 
 import { i18n } from '@/i18n';
+import { createMutex } from '@/lib/mutex';
 import { restoreSession } from '@/lib/session';
 import type { Replica } from '@/lib/sync/Replica';
 import { getRecords } from '@/lib/sync/records';
@@ -23,14 +24,9 @@ type GeofenceStates = Record<string, boolean>;
 
 /** The geofences that this process registered. Null at launch, so that each launch registers. */
 let registeredIds: string | null = null;
-let lastOperation: Promise<unknown> = Promise.resolve();
 
 /** Events arrive in bursts, and each reads and rewrites the stored states. */
-function runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
-  const result = lastOperation.then(operation);
-  lastOperation = result.catch(() => undefined);
-  return result;
-}
+const runExclusively = createMutex();
 
 async function loadStates(): Promise<GeofenceStates> {
   return JSON.parse((await AsyncStorage.getItem(STATES_KEY)) ?? '{}');

@@ -9,7 +9,7 @@ const MAP_MARGIN_M = 180;
 
 type Area = Coordinates & { radius_m: number };
 
-export interface PlaceRelation {
+interface PlaceRelation {
   /** `near`: inside the circle by a fix that is less accurate than its radius. */
   type: 'at' | 'near' | 'away';
   place: SafePlace;

@@ -5,18 +5,13 @@ import { locatePhone } from './device';
 import type { ChildLocation, LocationRequest, SafetyAlert } from './types';
 
 import { callApi } from '@/lib/api/client';
-import { hasErrorCode, NetworkError } from '@/lib/api/errors';
+import { hasErrorCode } from '@/lib/api/errors';
+import { requireConnection } from '@/lib/api/http';
 import type { Replica } from '@/lib/sync/Replica';
 import type { LocationPermission } from '@/platform/interfaces/location';
-import { useConnection } from '@/store/connection';
 
 export type ShareOutcome = 'shared' | 'denied' | 'noPosition';
 export type ManualAlert = Pick<SafetyAlert, 'id' | 'kind' | 'safe_place_id'>;
-
-/** Fails before a permission prompt and a wait for a fix, when the result could not be sent. */
-function requireConnection(): void {
-  if (!useConnection.getState().isConnected) throw new NetworkError('The phone is offline');
-}
 
 export async function requestLocation(replica: Replica, childId: string): Promise<void> {
   await callApi('post', '/api/v1/families/{family_id}/location-requests', {
@@ -30,6 +25,7 @@ export async function acceptRequest(
   replica: Replica,
   request: LocationRequest,
 ): Promise<ShareOutcome> {
+  // Fails before a permission prompt and a wait for a fix, when the result could not be sent.
   requireConnection();
   const params = { family_id: replica.familyId, id: request.id };
   const result = await locatePhone();

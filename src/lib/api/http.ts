@@ -6,7 +6,7 @@ import { useConnection } from '@/store/connection';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
-export interface HttpRequest {
+interface HttpRequest {
   method: string;
   path: string;
   headers?: Record<string, string>;
@@ -14,8 +14,12 @@ export interface HttpRequest {
   timeoutMs?: number;
 }
 
-async function fetchText({ method, path, headers, body, timeoutMs }: HttpRequest) {
+export function requireConnection(): void {
   if (!useConnection.getState().isConnected) throw new OfflineError();
+}
+
+async function fetchText({ method, path, headers, body, timeoutMs }: HttpRequest) {
+  requireConnection();
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), timeoutMs ?? REQUEST_TIMEOUT_MS);
   try {

@@ -1,11 +1,10 @@
 import { NetworkError } from './errors';
-import { parseResponse, REQUEST_TIMEOUT_MS } from './http';
+import { parseResponse, REQUEST_TIMEOUT_MS, requireConnection } from './http';
 import { withAccessToken } from './tokens';
 
 import { i18n } from '@/i18n';
 import type { Upload } from '@/lib/sync/mutation';
 import { getServices } from '@/platform/services';
-import { useConnection } from '@/store/connection';
 
 /** Saved files are found by name, because iOS moves the app's directory with each update. */
 export function getMediaFileName(familyId: string, key: string): string {
@@ -23,7 +22,7 @@ export function getMediaUrl(key: string, size: 'full' | 'thumbnail'): string {
 
 /** Times out only after REQUEST_TIMEOUT_MS without progress, so a slow connection can finish. */
 async function postFile(uri: string, fields: Record<string, string>, accessToken: string) {
-  if (!useConnection.getState().isConnected) throw new NetworkError('The phone is offline');
+  requireConnection();
   const { apiUrl, images } = getServices();
   const controller = new AbortController();
   const startTimer = () => setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);

@@ -10,7 +10,7 @@ export const CLIENT_ID = 'porchlight-app';
 const TOKENS_KEY = 'tokens';
 const PENDING_REVOCATION_KEY = 'pendingRevocation';
 
-export interface Tokens {
+interface Tokens {
   access_token: string;
   refresh_token: string;
 }

@@ -1,9 +1,11 @@
 import * as ExpoLocation from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
-import { AppState, Linking, Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type { GeofenceEvent, Location, LocationPermission } from '../interfaces/location';
+
+import { subscribeToForeground } from '@/lib/subscriptions';
 
 const GEOFENCE_TASK_NAME = 'safe-place-geofences';
 const NOTICE_ID = 'safe-place-monitoring';
@@ -59,13 +61,8 @@ export function createLocation(): Location {
       return getPermission();
     },
 
-    subscribeToPermission(listener) {
-      // The user changes it in the system's settings, outside the app.
-      const subscription = AppState.addEventListener('change', (state) => {
-        if (state === 'active') listener();
-      });
-      return () => subscription.remove();
-    },
+    // The user changes it in the system's settings, outside the app.
+    subscribeToPermission: subscribeToForeground,
 
     openSettings: () => Linking.openSettings(),
 
