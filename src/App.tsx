@@ -6,8 +6,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { configureSession } from '@/lib/session';
 import { CrashScreen } from '@/navigation/CrashScreen';
-import { FEATURES } from '@/navigation/features';
 import { RootNavigator } from '@/navigation/RootNavigator';
+import { FEATURES } from '@/navigation/features';
 import { sessionListener } from '@/navigation/sessionLifecycle';
 import { configureServices, type Services } from '@/platform/services';
 import { useConnection } from '@/store/connection';
