@@ -2,7 +2,7 @@ import { fakeControls } from '@dev/fakeServices';
 import { buildMember } from '@dev/testing/records';
 import { renderApp } from '@dev/testing/renderApp';
 import { buildAlert, buildLocation, buildPlace, buildRequest } from '@dev/testing/safetyRecords';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 const SAFETY = { name: 'Safety', params: undefined } as const;
 const NEW_PLACE = { name: 'SafePlaceEditor', params: {} } as const;
@@ -79,11 +79,8 @@ test('declining the disclosure shows no system prompt', async () => {
 });
 
 test('a dismissed request can be reopened from Safety', async () => {
-  await renderApp({
-    member: child,
-    records: { ...records, 'location-requests': [buildRequest()] },
-    destination: SAFETY,
-  });
+  const { replica } = await renderApp({ member: child, records, destination: SAFETY });
+  await act(async () => replica.addHistory('location-requests', [buildRequest()]));
 
   await pressButton('Close');
   await pressButton('Answer');
