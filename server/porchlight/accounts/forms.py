@@ -10,7 +10,7 @@ from django.utils.translation import gettext_lazy as _
 from porchlight.accounts.models import User, normalize_login
 from porchlight.accounts.passwords import replace_password, validate_new_password
 from porchlight.core.errors import RateLimitedError
-from porchlight.core.rate_limits import RateLimit
+from porchlight.core.rate_limits import RateLimit, get_client_address
 
 FAILED_LOGINS_PER_ACCOUNT = RateLimit("login-account", 10, timedelta(minutes=15))
 FAILED_LOGINS_PER_ADDRESS = RateLimit("login-address", 50, timedelta(minutes=15))
@@ -43,7 +43,7 @@ class LoginForm(auth_forms.AuthenticationForm):
     }
 
     def clean(self) -> dict[str, Any]:
-        address = self.request.META["REMOTE_ADDR"] if self.request else ""
+        address = get_client_address(self.request) if self.request else ""
         login = normalize_login(self.cleaned_data.get("username", ""))
         try:
             with (

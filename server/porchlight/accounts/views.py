@@ -11,7 +11,7 @@ from django.views.generic import FormView
 from porchlight.accounts import forms
 from porchlight.accounts.models import normalize_login
 from porchlight.core.errors import RateLimitedError
-from porchlight.core.rate_limits import RateLimit
+from porchlight.core.rate_limits import RateLimit, get_client_address
 
 SIGNUPS_PER_ADDRESS = RateLimit("signup", settings.SIGNUPS_PER_HOUR, timedelta(hours=1))
 RESETS_PER_ADDRESS = RateLimit("reset-address", 20, timedelta(hours=1))
@@ -37,7 +37,7 @@ class SignupView(auth_views.RedirectURLMixin, FormView):
 
     def form_valid(self, form: forms.AdultSignupForm) -> HttpResponse:
         try:
-            SIGNUPS_PER_ADDRESS.count_attempt(self.request.META["REMOTE_ADDR"])
+            SIGNUPS_PER_ADDRESS.count_attempt(get_client_address(self.request))
         except RateLimitedError as error:
             form.add_error(None, error.message)
             return self.form_invalid(form)
@@ -58,7 +58,7 @@ class PasswordResetView(auth_views.PasswordResetView):
 
     def form_valid(self, form: Any) -> HttpResponse:
         try:
-            RESETS_PER_ADDRESS.count_attempt(self.request.META["REMOTE_ADDR"])
+            RESETS_PER_ADDRESS.count_attempt(get_client_address(self.request))
             RESETS_PER_EMAIL.count_attempt(normalize_login(form.cleaned_data["email"]))
         except RateLimitedError as error:
             form.add_error(None, error.message)

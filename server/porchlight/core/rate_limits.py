@@ -3,11 +3,17 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import timedelta
 
+from django.http import HttpRequest
 from django.utils import timezone
 from django.utils.crypto import salted_hmac
 
 from porchlight.core.errors import RateLimitedError
 from porchlight.core.models import Attempt
+
+
+def get_client_address(request: HttpRequest) -> str:
+    """REMOTE_ADDR is optional in WSGI. Requests without it share one limit."""
+    return request.META.get("REMOTE_ADDR", "")
 
 
 @dataclass(frozen=True)

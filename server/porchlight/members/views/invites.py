@@ -6,7 +6,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from porchlight.accounts.authentication import get_request_user
-from porchlight.core.rate_limits import RateLimit
+from porchlight.core.rate_limits import RateLimit, get_client_address
 from porchlight.members import collections
 from porchlight.members.serializers.accounts import MembershipSerializer
 from porchlight.members.serializers.invites import AcceptInviteSerializer
@@ -32,7 +32,7 @@ class AcceptInviteView(APIView):
         serializer.is_valid(raise_exception=True)
         user = get_request_user(request)
         with (
-            FAILED_CODES_PER_ADDRESS.count_failure(request.META["REMOTE_ADDR"]),
+            FAILED_CODES_PER_ADDRESS.count_failure(get_client_address(request)),
             FAILED_CODES_PER_USER.count_failure(user.id),
         ):
             member = invites.accept_invite(user=user, **serializer.validated_data)
