@@ -84,10 +84,22 @@ function RemovalSection({ member }: { member: Member }) {
   const name = member.display_name;
   const hasLogin = member.user_id !== null;
 
+  const deleteLabel = t(
+    hasLogin ? 'members.deleteChild.title' : 'members.deleteChild.profileTitle',
+  );
+
+  function describeRemoval(): string {
+    const message = t(hasLogin ? 'members.removeMessage' : 'members.removeProfileMessage', {
+      name,
+    });
+    if (member.role !== 'child') return message;
+    return `${message} ${t('members.removeChildNote', { action: deleteLabel })}`;
+  }
+
   const removal = useOnlineAction(async () => {
     const isConfirmed = await askConfirmation({
       title: t('members.removeTitle', { name }),
-      message: t(hasLogin ? 'members.removeMessage' : 'members.removeProfileMessage', { name }),
+      message: describeRemoval(),
       confirmLabel: t('members.removeConfirm'),
       isDestructive: true,
     });
@@ -107,7 +119,7 @@ function RemovalSection({ member }: { member: Member }) {
       />
       {member.role === 'child' && (
         <Row
-          title={t(hasLogin ? 'members.deleteChild.title' : 'members.deleteChild.profileTitle')}
+          title={deleteLabel}
           titleColor="error"
           leading={<Icon name="trash-outline" color="error" />}
           onPress={() => navigation.navigate('DeleteChild', { memberId: member.id })}

@@ -35,3 +35,16 @@ test('acceptance 2: no code is requested for a sixth member on Free', async () =
   expect(navigationRef.getCurrentRoute()?.name).toBe('Subscription');
   expect(callApi.mock.calls.filter(([method]) => method === 'post')).toEqual([]);
 });
+
+test.each([['child', /health and school records stay stored.*“Delete profile and data”/]] as const)(
+  'removing a %s says what happens to their records',
+  async (role, expectedText) => {
+    const member = buildMember({ role, user_id: null });
+    const destination = { name: 'Member', params: { memberId: member.id } } as const;
+    await renderApp({ records: { members: [member] }, destination });
+
+    await userEvent.press(screen.getByText('Remove from family'));
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);

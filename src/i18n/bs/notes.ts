@@ -11,7 +11,6 @@ export const notes: Translation<typeof english> = {
   emptyMessage: 'Ovdje čuvaj lozinku za Wi-Fi, recept ili ideje za poklone. Ti biraš ko šta vidi.',
   emptyMessageShared: 'Ovdje se pojavljuju bilješke podijeljene s tobom.',
   search: 'Pretraži bilješke',
-  clearSearch: 'Očisti pretragu',
   noMatches: 'Nema odgovarajućih bilješki',
   noMatchesMessage: 'Probaj drugu riječ.',
   newNote: 'Nova bilješka',

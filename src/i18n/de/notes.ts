@@ -11,7 +11,6 @@ export const notes: Translation<typeof english> = {
     'Hier ist Platz für das WLAN-Passwort, Rezepte oder Geschenkideen. Du wählst, wer was sieht.',
   emptyMessageShared: 'Notizen, die mit dir geteilt werden, erscheinen hier.',
   search: 'Notizen durchsuchen',
-  clearSearch: 'Suche löschen',
   noMatches: 'Keine passende Notiz',
   noMatchesMessage: 'Versuch ein anderes Wort.',
   newNote: 'Neue Notiz',

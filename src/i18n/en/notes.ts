@@ -8,7 +8,6 @@ export const notes = {
     'Keep the Wi-Fi password, a recipe or gift ideas here. You choose who sees each one.',
   emptyMessageShared: 'Notes that are shared with you show up here.',
   search: 'Search notes',
-  clearSearch: 'Clear search',
   noMatches: 'No notes match',
   noMatchesMessage: 'Try another word.',
   newNote: 'New note',

@@ -11,7 +11,6 @@ export const notes: Translation<typeof english> = {
     'Guarda aquí la clave del wifi, una receta o ideas de regalos. Tú eliges quién ve cada nota.',
   emptyMessageShared: 'Aquí aparecerán las notas que compartan contigo.',
   search: 'Buscar notas',
-  clearSearch: 'Borrar búsqueda',
   noMatches: 'Ninguna nota coincide',
   noMatchesMessage: 'Prueba con otra palabra.',
   newNote: 'Nueva nota',
