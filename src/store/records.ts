@@ -11,6 +11,7 @@ import {
   type RecordOf,
   type Table,
 } from '@/lib/sync/records';
+import { compareByCreation } from '@/lib/timestamps';
 
 export const ReplicaContext = createContext<Replica | null>(null);
 
@@ -56,10 +57,7 @@ export function useCurrentMember(): Member {
 export function useActiveMembers(): readonly Member[] {
   const members = useRecords('members');
   return useMemo(
-    () =>
-      members
-        .filter(({ status }) => status === 'active')
-        .sort((first, second) => Date.parse(first.created_at) - Date.parse(second.created_at)),
+    () => members.filter(({ status }) => status === 'active').sort(compareByCreation),
     [members],
   );
 }

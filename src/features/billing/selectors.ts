@@ -1,6 +1,7 @@
 import type { Family, Member, Schemas } from '@/lib/api/types';
 import { isHigherTier, type PaidTier, PRODUCTS, type Tier } from '@/lib/products';
 import { getEffectiveTier, type LimitName } from '@/lib/tiers';
+import { compareTimestamps } from '@/lib/timestamps';
 
 export type Subscription = Schemas['Subscription'];
 
@@ -25,7 +26,7 @@ export function findCurrentSubscription(
         ? subscription.status === 'on_hold'
         : isInForce(subscription) && PRODUCTS[subscription.product_id].tier === tier,
     )
-    .sort((first, second) => Date.parse(second.expires_at) - Date.parse(first.expires_at))[0];
+    .sort((first, second) => compareTimestamps(second.expires_at, first.expires_at))[0];
 }
 
 /** The lowest tier that raises limit, or any higher tier without one. Undefined at the top. */

@@ -1,10 +1,11 @@
 import type { Notification } from './types';
 
 import { getRecords, type Tables } from '@/lib/sync/records';
+import { compareTimestamps } from '@/lib/timestamps';
 
 export function sortNewestFirst(notifications: readonly Notification[]): Notification[] {
-  return [...notifications].sort(
-    (first, second) => Date.parse(second.created_at) - Date.parse(first.created_at),
+  return [...notifications].sort((first, second) =>
+    compareTimestamps(second.created_at, first.created_at),
   );
 }
 

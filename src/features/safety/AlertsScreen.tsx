@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeAlert, formatAge, joinDetails } from './descriptions';
+import { describeAlert, formatAge } from './descriptions';
 import { EmergencyNote, NotAllowedScreen } from './notices';
 import { canUseSafety, sortAlerts } from './selectors';
 import { ALERT_ICONS, type SafetyAlert } from './types';
@@ -17,6 +17,7 @@ import {
   Screen,
   SectionHeader,
 } from '@/components';
+import { joinDetails } from '@/lib/details';
 import { useNow } from '@/lib/useNow';
 import { useCurrentMember, useRecord, useRecords, useReplicaState } from '@/store/records';
 

@@ -4,7 +4,7 @@ import { RecentAlerts } from './AlertsScreen';
 import { ChildSafetyActions } from './ChildSafetyActions';
 import { DismissedRequestNotice } from './IncomingRequest';
 import { PlaceRow } from './PlaceRow';
-import { describeFix, describePosition, formatAge, joinDetails } from './descriptions';
+import { describeFix, describePosition, formatAge } from './descriptions';
 import {
   offerLocationSettings,
   openLocationSettings,
@@ -22,6 +22,7 @@ import { Button, Card, IconTile, Notice, Row, SectionHeader, SwitchRow } from '@
 import { ensureNotificationPermission } from '@/features/notifications/public';
 import { i18n } from '@/i18n';
 import { capitalize } from '@/lib/dates';
+import { joinDetails } from '@/lib/details';
 import { askConfirmation } from '@/store/confirmation';
 import { useRecord, useRecords, useReplica } from '@/store/records';
 

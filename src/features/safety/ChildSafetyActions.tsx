@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatAge, joinDetails } from './descriptions';
+import { formatAge } from './descriptions';
 import { EmergencyNote, NotSentNotice } from './notices';
 import { type ManualAlert, sendAlert } from './requests';
 import { getCurrentPickups, sortPlaces } from './selectors';
@@ -11,6 +11,7 @@ import { PLACE_ICONS } from './types';
 import { confirmSent, useSender } from './useSender';
 
 import { Avatar, Button, Card, IconTile, OptionList, Row, Sheet } from '@/components';
+import { joinDetails } from '@/lib/details';
 import { useNow } from '@/lib/useNow';
 import { askConfirmation } from '@/store/confirmation';
 import { useCurrentMember, useRecord, useRecords, useReplica } from '@/store/records';

@@ -8,7 +8,6 @@ import {
   describePosition,
   formatAge,
   formatCountdown,
-  joinDetails,
 } from './descriptions';
 import { requestLocation } from './requests';
 import {
@@ -24,6 +23,7 @@ import { useLatestRequest } from './useLatestRequest';
 
 import { Avatar, Button, Icon, type IconName, Row, Text } from '@/components';
 import type { Member } from '@/lib/api/types';
+import { joinDetails } from '@/lib/details';
 import { useOnlineAction } from '@/store/onlineAction';
 import { useRecords, useReplica, useReplicaState } from '@/store/records';
 import { type ColorName, spacing } from '@/theme';

@@ -2,14 +2,16 @@ import { useTranslation } from 'react-i18next';
 
 import { ChildSafety } from './ChildSafety';
 import { ParentSafety } from './ParentSafety';
-import { describePosition, formatAge, getMemberName, joinDetails } from './descriptions';
+import { describePosition, formatAge, getMemberName } from './descriptions';
 import { EmergencyNote, NotAllowedScreen } from './notices';
 import { canUseSafety, getLastPosition, getOpenPickups } from './selectors';
 
 import { Screen } from '@/components';
 import { NotificationPermissionNotice } from '@/features/notifications/public';
+import { joinDetails } from '@/lib/details';
 import { isParent } from '@/lib/roles';
 import { getRecords } from '@/lib/sync/records';
+import { compareTimestamps } from '@/lib/timestamps';
 import { useNow } from '@/lib/useNow';
 import { useCurrentMember, useReplicaState } from '@/store/records';
 
@@ -41,7 +43,7 @@ export function useSafetySummary(): string {
         const position = getLastPosition(location, now);
         return position ? { ...position, name: getMemberName(tables, location.child_id) } : [];
       })
-      .sort((first, second) => Date.parse(second.located_at) - Date.parse(first.located_at));
+      .sort((first, second) => compareTimestamps(second.located_at, first.located_at));
     if (places.length === 0) return t('safety.noPlaces');
     if (!latest) return t('safety.placeCount', { count: places.length });
     const whereabouts = `${latest.name} ${describePosition(latest, places)}`;

@@ -8,12 +8,9 @@ import type { SafePlace, SafetyAlert } from './types';
 
 import { i18n } from '@/i18n';
 import { formatRelativeDay, formatTime } from '@/lib/dates';
+import { joinDetails } from '@/lib/details';
 import { getTable, type Tables } from '@/lib/sync/records';
 import type { Position } from '@/platform/interfaces/location';
-
-export function joinDetails(...details: (string | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
 
 export function formatDistance(distanceM: number): string {
   const formatNumber = (value: number, maximumFractionDigits: number) =>

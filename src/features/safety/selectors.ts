@@ -4,6 +4,7 @@ import type { ChildLocation, LocationRequest, SafePlace, SafetyAlert } from './t
 
 import type { Member } from '@/lib/api/types';
 import { isParent } from '@/lib/roles';
+import { compareByCreation, compareTimestamps } from '@/lib/timestamps';
 import type { Position } from '@/platform/interfaces/location';
 
 const REQUEST_TIMEOUT_MS = 10 * millisecondsInMinute;
@@ -22,15 +23,13 @@ function getAgeMs(timestamp: string, now: Date): number {
 }
 
 export function sortPlaces(places: readonly SafePlace[]): SafePlace[] {
-  return [...places].sort(
-    (first, second) => Date.parse(first.created_at) - Date.parse(second.created_at),
-  );
+  return [...places].sort(compareByCreation);
 }
 
 /** Newest first. */
 export function sortAlerts(alerts: readonly SafetyAlert[]): SafetyAlert[] {
-  return [...alerts].sort(
-    (first, second) => Date.parse(second.occurred_at) - Date.parse(first.occurred_at),
+  return [...alerts].sort((first, second) =>
+    compareTimestamps(second.occurred_at, first.occurred_at),
   );
 }
 
@@ -60,7 +59,7 @@ export function findLatestRequest(
 ): LocationRequest | undefined {
   return requests
     .filter(({ child_id }) => child_id === childId)
-    .sort((first, second) => Date.parse(second.created_at) - Date.parse(first.created_at))[0];
+    .sort((first, second) => compareTimestamps(second.created_at, first.created_at))[0];
 }
 
 export function getRemainingMs(request: LocationRequest, now: Date): number {
