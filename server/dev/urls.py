@@ -15,6 +15,7 @@ from dev.tokens import issue_tokens
 from porchlight.config import urls
 
 handler404 = urls.handler404
+handler500 = urls.handler500
 
 
 def describe_family(demo: DemoFamily) -> JsonResponse:

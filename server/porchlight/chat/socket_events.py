@@ -26,6 +26,7 @@ from porchlight.chat.serializers import (
 )
 from porchlight.core.errors import (
     ApiError,
+    InternalServerError,
     RateLimitedError,
     RequestTooLargeError,
     convert_to_api_error,
@@ -125,11 +126,11 @@ def process_event(event: str, identity: SocketIdentity, payload: Any) -> Acknowl
             member = get_socket_member(identity, envelope["family_id"])
             return EVENT_HANDLERS[event](member, envelope["idempotency_key"], envelope["body"])
         except Exception as exception:
-            if error := convert_to_api_error(exception):
-                return {"status": error.status_code, "body": error.get_body()}
-            logger.exception("Socket event %s failed", event)
-            message = _("Porchlight had a problem. Try again in a moment.")
-            return {"status": 500, "body": {"code": "server_error", "message": message}}
+            error = convert_to_api_error(exception)
+            if error is None:
+                logger.exception("Socket event %s failed", event)
+                error = InternalServerError()
+            return {"status": error.status_code, "body": error.get_body()}
 
 
 def register_chat_events(server: socketio.AsyncServer) -> None:

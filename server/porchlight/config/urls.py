@@ -3,6 +3,7 @@ from django.urls import include, path
 from porchlight.core import views
 
 handler404 = views.handle_not_found
+handler500 = views.handle_server_error
 
 urlpatterns = [
     path("healthz", views.get_liveness),

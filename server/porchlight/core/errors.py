@@ -66,6 +66,12 @@ class RateLimitedError(ApiError):
     message = _("Too many tries. Wait a few minutes, then try again.")
 
 
+class InternalServerError(ApiError):
+    status_code = 500
+    code = "server_error"
+    message = _("Porchlight had a problem. Try again in a moment.")
+
+
 class UnavailableError(ApiError):
     status_code = 503
     code = "unavailable"
