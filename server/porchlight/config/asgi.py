@@ -1,5 +1,6 @@
 """The API process: Socket.IO around Django, which runs as WSGI on a fixed thread pool."""
 
+import gc
 import os
 
 import socketio
@@ -23,3 +24,8 @@ application = socketio.ASGIApp(
     socket_server,
     BufferedBodyMiddleware(WSGIMiddleware(django_application, workers=THREAD_COUNT)),  # type: ignore[arg-type]
 )
+
+# A snapshot allocates thousands of short-lived rows. By default that triggers full collections,
+# each of which scans every module loaded above.
+gc.freeze()
+gc.set_threshold(50_000)
