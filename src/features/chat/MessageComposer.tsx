@@ -59,7 +59,7 @@ export function MessageComposer({ threadId, onSent }: { threadId: string; onSent
         />
         <TextInput
           multiline
-          numberOfLines={text === '' ? 1 : undefined}
+
           label={t('chat.message')}
           placeholder={t('chat.message')}
           value={text}

@@ -80,7 +80,7 @@ export function ItemComposer({ list, items }: { list: List; items: readonly List
       <View style={styles.bar}>
         <TextInput
           multiline
-          numberOfLines={Math.min(Math.max(typedItems.length, 1), 4)}
+
           label={t('lists.newItem')}
           placeholder={t(isShopping ? 'lists.shoppingPlaceholder' : 'lists.newItem')}
           value={text}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { ItemComposer } from './ItemComposer';
 import { ItemRow } from './ItemRow';
@@ -24,6 +25,9 @@ import {
 import type { ScreenProps } from '@/lib/navigation';
 import { useActiveMembers, useCurrentMember, useRecord, useRecords } from '@/store/records';
 
+/** Below this window width, the avatars would break the title within a word. */
+const MIN_AVATARS_WIDTH = 360;
+
 export function ListScreen({ route }: ScreenProps<'List'>) {
   const list = useRecord('lists', route.params.listId);
   return list ? <ListContent list={list} /> : <MissingRecordScreen />;
@@ -32,6 +36,7 @@ export function ListScreen({ route }: ScreenProps<'List'>) {
 function ListContent({ list }: { list: List }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { width } = useWindowDimensions();
   const member = useCurrentMember();
   const audience = useActiveMembers().filter((candidate) => isInAudience(candidate, list));
   const allItems = useRecords('list-items');
@@ -68,7 +73,7 @@ function ListContent({ list }: { list: List }) {
       isScrollable={false}
       actions={
         <>
-          <AvatarStack members={audience} />
+          {width >= MIN_AVATARS_WIDTH && <AvatarStack members={audience} />}
           {canManageList(member, list) && (
             <IconButton
               icon="ellipsis-horizontal"
