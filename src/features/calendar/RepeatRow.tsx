@@ -11,6 +11,7 @@ import {
   Card,
   Chip,
   ChipGroup,
+  DateTimeRow,
   FieldGroup,
   Icon,
   IconButton,
@@ -18,9 +19,8 @@ import {
   Row,
   Sheet,
   SwitchRow,
+  WeekdayPicker,
 } from '@/components';
-import { DateTimeRow } from '@/components/forms/DateTimeRow';
-import { WeekdayPicker } from '@/components/forms/WeekdayPicker';
 import { getIsoWeekday } from '@/lib/calendarDates';
 import { joinDetails } from '@/lib/details';
 import { WORKDAYS } from '@/lib/weekdays';

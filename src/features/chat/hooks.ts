@@ -7,6 +7,7 @@ import { markThreadRead } from './mutations';
 import { countUnreadMessages, getReceipt, selectThreadMessages } from './selectors';
 import type { Message } from './types';
 
+import { subscribeToAppState } from '@/lib/subscriptions';
 import {
   useActiveMembers,
   useRecord,
@@ -18,11 +19,6 @@ import {
 export function useUnreadMessageCount(): number {
   const { memberId } = useReplica();
   return useReplicaState(({ tables }) => countUnreadMessages(tables, memberId));
-}
-
-function subscribeToAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
 }
 
 /** Advances the read position while the thread's newest message is in front of the user. */

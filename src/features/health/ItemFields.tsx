@@ -15,13 +15,13 @@ import {
   Chip,
   ChipGroup,
   DateTimeButton,
+  DateTimeRow,
   FieldGroup,
   IconButton,
   SelectRow,
   SwitchRow,
+  WeekdayPicker,
 } from '@/components';
-import { DateTimeRow } from '@/components/forms/DateTimeRow';
-import { WeekdayPicker } from '@/components/forms/WeekdayPicker';
 import { addCalendarDays } from '@/lib/calendarDates';
 import { formatClockTime } from '@/lib/dates';
 

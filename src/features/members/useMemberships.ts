@@ -3,6 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { type Membership, selectMembership } from './selectors';
 
+import { combineStopFunctions } from '@/lib/subscriptions';
 import type { Replica } from '@/lib/sync/Replica';
 import { useSession } from '@/store/session';
 
@@ -10,10 +11,8 @@ import { useSession } from '@/store/session';
 export function useMemberships(): Membership[] {
   const replicas = useSession((state) => state.replicas);
   const subscribe = useCallback(
-    (listener: () => void) => {
-      const stopFunctions = replicas.map(({ store }) => store.subscribe(listener));
-      return () => stopFunctions.forEach((stop) => stop());
-    },
+    (listener: () => void) =>
+      combineStopFunctions(replicas.map(({ store }) => store.subscribe(listener))),
     [replicas],
   );
   const selectTables = useShallow((sources: readonly Replica[]) =>

@@ -21,6 +21,7 @@ import {
   Card,
   Chip,
   ChipScroller,
+  DateTimeRow,
   EditorScreen,
   FieldGroup,
   MemberSelector,
@@ -29,9 +30,8 @@ import {
   SwitchRow,
   TextField,
   useZodForm,
+  WeekdayPicker,
 } from '@/components';
-import { DateTimeRow } from '@/components/forms/DateTimeRow';
-import { WeekdayPicker } from '@/components/forms/WeekdayPicker';
 import {
   ensureNotificationPermission,
   NotificationPermissionNotice,

@@ -8,8 +8,14 @@ import { buildNewRecordFields } from './mutations';
 import { MAX_SUBJECT_LENGTH } from './types';
 import { useEditedRecord } from './useEditedRecord';
 
-import { Card, EditorScreen, MissingRecordScreen, TextField, useZodForm } from '@/components';
-import { DateTimeRow } from '@/components/forms/DateTimeRow';
+import {
+  Card,
+  DateTimeRow,
+  EditorScreen,
+  MissingRecordScreen,
+  TextField,
+  useZodForm,
+} from '@/components';
 import type { ScreenProps } from '@/lib/navigation';
 import { optionalText, requiredText } from '@/lib/validation';
 import { deleteWithUndo } from '@/store/deleteWithUndo';

@@ -25,13 +25,13 @@ import {
   Chip,
   ChipGroup,
   ChipScroller,
+  DateTimeRow,
   EditorScreen,
   FieldGroup,
   MissingRecordScreen,
   TextField,
   useZodForm,
 } from '@/components';
-import { DateTimeRow } from '@/components/forms/DateTimeRow';
 import { formatClockTime, formatWeekday, getOrderedWeekdays } from '@/lib/dates';
 import type { ScreenParams, ScreenProps } from '@/lib/navigation';
 import { deleteWithUndo } from '@/store/deleteWithUndo';
