@@ -3,12 +3,13 @@ import { once } from 'node:events';
 import { request as sendRequest } from 'node:http';
 import { text } from 'node:stream/consumers';
 
+import { createFakeServices } from '../fakeServices';
+import { InMemoryApi } from '../inMemoryApi';
+
 import { useTokens } from '@/lib/api/tokens';
 import { configureServices } from '@/platform/services';
 import { useConnection } from '@/store/connection';
 
-import { createFakeServices } from '../fakeServices';
-import { InMemoryApi } from '../inMemoryApi';
 
 export const FAMILY_ID = 'family';
 

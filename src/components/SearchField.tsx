@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { TextInput } from './forms/TextField';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { TextInput } from './forms/TextField';
 
 import { createStyles, radius, spacing } from '@/theme';
 

@@ -2,12 +2,6 @@ import { FAMILY_ID, setUpInMemoryApi } from '@dev/testing/network';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
-import { useTokens } from '@/lib/api/tokens';
-import { getServices } from '@/platform/services';
-import { useConnection } from '@/store/connection';
-import { enqueueMutation } from '@/store/mutations';
-import { getActiveReplica, useSession } from '@/store/session';
-
 import {
   configureSession,
   countUnsentWrites,
@@ -15,6 +9,13 @@ import {
   refreshMe,
   restoreSession,
 } from './session';
+
+import { useTokens } from '@/lib/api/tokens';
+import { getServices } from '@/platform/services';
+import { useConnection } from '@/store/connection';
+import { enqueueMutation } from '@/store/mutations';
+import { getActiveReplica, useSession } from '@/store/session';
+
 
 const server = setUpInMemoryApi();
 

@@ -1,11 +1,12 @@
 import { setUpInMemoryApi } from '@dev/testing/network';
 
-import { useConnection } from '@/store/connection';
 
 import { callApi } from './client';
 import { NetworkError } from './errors';
 import { parseResponse, REQUEST_TIMEOUT_MS } from './http';
 import { revokeTokens, sendPendingRevocation, useTokens } from './tokens';
+
+import { useConnection } from '@/store/connection';
 
 const server = setUpInMemoryApi();
 

@@ -4,12 +4,13 @@ import { FAMILY_ID, setUpInMemoryApi } from '@dev/testing/network';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
-import { useConnection } from '@/store/connection';
 
+import { Replica, type ReplicaOptions } from './Replica';
 import { deleteEffect, type Mutation, updateEffect } from './mutation';
 import { getRecords } from './records';
-import { Replica, type ReplicaOptions } from './Replica';
 import { createTransport } from './transport';
+
+import { useConnection } from '@/store/connection';
 
 const server = setUpInMemoryApi();
 const openReplicas: Replica[] = [];
