@@ -92,6 +92,7 @@ function RemovalSection({ member }: { member: Member }) {
     const message = t(hasLogin ? 'members.removeMessage' : 'members.removeProfileMessage', {
       name,
     });
+    if (member.role === 'pet') return `${message} ${t('members.removePetNote')}`;
     if (member.role !== 'child') return message;
     return `${message} ${t('members.removeChildNote', { action: deleteLabel })}`;
   }

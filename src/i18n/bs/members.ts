@@ -121,6 +121,7 @@ export const members: Translation<typeof english> = {
   removeProfileMessage:
     'Otvoreni zadaci koje ima {{name}} ostaju nedodijeljeni, a historija se čuva. Ovo se ne može poništiti.',
   removeConfirm: 'Ukloni',
+  removePetNote: 'Zdravstveni podaci se brišu.',
   removeChildNote:
     'Zdravstveni i školski podaci ostaju sačuvani. Da izbrišeš i njih, umjesto ovoga odaberi „{{action}}“.',
   removed: '{{name}} više nije u porodici',

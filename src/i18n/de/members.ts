@@ -121,6 +121,7 @@ export const members: Translation<typeof english> = {
   removeProfileMessage:
     'Offene Aufgaben für {{name}} sind dann niemandem zugewiesen, der Verlauf bleibt. Das lässt sich nicht rückgängig machen.',
   removeConfirm: 'Entfernen',
+  removePetNote: 'Die Gesundheitsdaten werden gelöscht.',
   removeChildNote:
     'Gesundheits- und Schuldaten bleiben gespeichert. Um auch sie zu löschen, wähle stattdessen „{{action}}“.',
   removed: '{{name}} gehört nicht mehr zur Familie',

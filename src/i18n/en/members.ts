@@ -116,6 +116,7 @@ export const members = {
   removeProfileMessage:
     'Open tasks for {{name}} become unassigned, and the history stays. This can’t be undone.',
   removeConfirm: 'Remove',
+  removePetNote: 'Its health records are erased.',
   removeChildNote:
     'Their health and school records stay stored. To erase those too, choose “{{action}}” instead.',
   removed: '{{name}} is no longer in the family',

@@ -119,6 +119,7 @@ export const members: Translation<typeof english> = {
   removeProfileMessage:
     'Las tareas abiertas de {{name}} quedan sin asignar y el historial se conserva. No se puede deshacer.',
   removeConfirm: 'Quitar',
+  removePetNote: 'Sus datos de salud se borran.',
   removeChildNote:
     'Sus datos de salud y escolares siguen guardados. Para borrarlos también, elige «{{action}}».',
   removed: '{{name}} ya no está en la familia',

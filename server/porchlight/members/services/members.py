@@ -9,6 +9,7 @@ from porchlight.families.models import Member, MemberColor, MemberStatus, Role
 from porchlight.families.roles import PERMISSION_NAMES, get_default_permissions, require_parent
 from porchlight.families.selectors import get_active_members, get_parents
 from porchlight.families.tiers import require_capacity
+from porchlight.members.services.purge import purge_personal_records
 from porchlight.sync.writes import FamilyWrite
 
 DEFAULT_EMOJIS = ["🦉", "🐻", "🦊", "🦖", "🌻", "🐼", "🐙", "🦋", "🐝", "🐬"]
@@ -140,6 +141,9 @@ def remove_member(member: Member, *, write: FamilyWrite, actor: Member) -> None:
     if member.is_active:
         require_demotable(member)
         end_membership(member, write=write)
+    if member.role == Role.PET:
+        # A pet has no account whose deletion would erase its health records later.
+        purge_personal_records(member, write=write)
 
 
 def leave_family(write: FamilyWrite, actor: Member) -> Member:
