@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import { i18n } from '@/i18n';
+
 interface Question {
   title: string;
   message?: string;
@@ -26,4 +28,13 @@ export function askConfirmation(question: Question): Promise<boolean> {
 
 export function dismissConfirmation(): void {
   useConfirmation.getState().question?.answer(false);
+}
+
+export function confirmDiscard(): Promise<boolean> {
+  return askConfirmation({
+    title: i18n.t('common.discardTitle'),
+    confirmLabel: i18n.t('common.discard'),
+    cancelLabel: i18n.t('common.keepEditing'),
+    isDestructive: true,
+  });
 }

@@ -11,7 +11,7 @@ import { useAnnouncement } from '../useAnnouncement';
 
 import { getErrorMessage } from '@/lib/api/client';
 import { ApiError, hasErrorCode } from '@/lib/api/errors';
-import { askConfirmation } from '@/store/confirmation';
+import { confirmDiscard } from '@/store/confirmation';
 import { reportRequestError } from '@/store/onlineAction';
 
 /** Shows a failed request beside its fields, or else above the form. The input stays. */
@@ -52,13 +52,7 @@ export function EditorScreen<Values extends FieldValues>(props: EditorScreenProp
 
   usePreventRemove(isDirty, async ({ data }) => {
     if (phase.current === 'editing') {
-      const isConfirmed = await askConfirmation({
-        title: t('common.discardTitle'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.keepEditing'),
-        isDestructive: true,
-      });
-      if (!isConfirmed) return;
+      if (!(await confirmDiscard())) return;
       props.onDiscard?.();
     }
     navigation.dispatch(data.action);

@@ -7,6 +7,7 @@ import { MAX_REASON_LENGTH, type Task } from './types';
 
 import { Button, Card, Chip, ChipGroup, Sheet, TextField, useZodForm } from '@/components';
 import { requiredText } from '@/lib/validation';
+import { confirmDiscard } from '@/store/confirmation';
 
 const schema = z.object({ reason: requiredText(MAX_REASON_LENGTH) });
 const SUGGESTIONS = ['notFinished', 'unclearPhoto'] as const;
@@ -25,8 +26,12 @@ export function SendBackSheet({ task, onClose }: { task: Task; onClose(): void }
     })();
   }
 
+  async function handleClose(): Promise<void> {
+    if (form.getValues('reason').trim() === '' || (await confirmDiscard())) onClose();
+  }
+
   return (
-    <Sheet title={task.title} onClose={onClose}>
+    <Sheet title={task.title} onClose={handleClose}>
       <Card>
         <TextField
           control={form.control}
