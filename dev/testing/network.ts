@@ -10,7 +10,6 @@ import { useTokens } from '@/lib/api/tokens';
 import { configureServices } from '@/platform/services';
 import { useConnection } from '@/store/connection';
 
-
 export const FAMILY_ID = 'family';
 
 /** Expo's fetch is a native module, which Jest does not have. */

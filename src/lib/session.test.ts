@@ -16,7 +16,6 @@ import { useConnection } from '@/store/connection';
 import { enqueueMutation } from '@/store/mutations';
 import { getActiveReplica, useSession } from '@/store/session';
 
-
 const server = setUpInMemoryApi();
 
 beforeEach(() =>

@@ -1,6 +1,5 @@
 import { setUpInMemoryApi } from '@dev/testing/network';
 
-
 import { callApi } from './client';
 import { NetworkError } from './errors';
 import { parseResponse, REQUEST_TIMEOUT_MS } from './http';

@@ -4,7 +4,6 @@ import { FAMILY_ID, setUpInMemoryApi } from '@dev/testing/network';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
-
 import { Replica, type ReplicaOptions } from './Replica';
 import { deleteEffect, type Mutation, updateEffect } from './mutation';
 import { getRecords } from './records';
