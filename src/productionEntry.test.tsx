@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
   registerRootComponent: jest.fn(),
+  isRunningInExpoGo: () => false,
   requireNativeModule: (name: string) =>
     name === 'StoreBilling'
       ? { addListener: jest.fn() }
@@ -14,7 +15,8 @@ jest.mock('expo-constants', () => {
   const expoConfig = { extra: { apiUrl: 'http://127.0.0.1' } };
   return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
 });
-// Neither package has a JavaScript fallback for its native views.
+// These packages need their native modules on import, which Jest does not have.
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 
