@@ -17,6 +17,7 @@ jest.mock('expo-constants', () => {
 });
 // These packages need their native modules on import, which Jest does not have.
 jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('expo-calendar', () => ({ Frequency: {} }));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 
