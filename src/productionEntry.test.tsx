@@ -21,6 +21,19 @@ jest.mock('expo-calendar', () => ({ Frequency: {} }));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 
+beforeAll(() => {
+  // jest-expo has no mock of Android's notification channel modules.
+  const core = jest.requireMock('expo-modules-core');
+  const { requireNativeModule } = core;
+  jest
+    .spyOn(core, 'requireNativeModule')
+    .mockImplementation((name: string) =>
+      name.startsWith('ExpoNotificationChannel')
+        ? { setNotificationChannelAsync: jest.fn(async () => null) }
+        : requireNativeModule(name),
+    );
+});
+
 test('the production entry boots to Welcome with its real adapters', async () => {
   jest.requireActual('../index');
   const [[App]] = jest.mocked(registerRootComponent).mock.calls;
