@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { type EventValues, getFirstDate, type Timing } from './eventValues';
 import { MAX_DATE, MIN_DATE, type RecurrenceRule } from './types';
@@ -44,19 +44,16 @@ export function createEventSchema(storedEndDate: string | null) {
       notes: optionalText(MAX_NOTES_LENGTH),
       category: z.enum(['general', 'school', 'health']),
       assignee_ids: z.array(z.string()),
-      reminder_minutes: z.nullable(z.number()),
-      timing: z.custom<Timing>().check(
-        z.refine((timing) => !findTimingError(timing), {
-          error: ({ input }) => findTimingError(input as Timing),
-        }),
+      reminder_minutes: z.number().nullable(),
+      timing: z.custom<Timing>().refine(
+        (timing) => !findTimingError(timing),
+        (timing) => ({ message: findTimingError(timing) }),
       ),
       rule: z.custom<RecurrenceRule>(),
       copiesToPhone: z.boolean(),
     })
-    .check(
-      z.refine(hasValidRecurrenceEnd, {
-        path: ['rule'],
-        error: () => i18n.t('calendar.errors.repeatEndBeforeStart'),
-      }),
-    );
+    .refine(hasValidRecurrenceEnd, () => ({
+      path: ['rule'],
+      message: i18n.t('calendar.errors.repeatEndBeforeStart'),
+    }));
 }

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { getScheduleTimes } from './doses';
 import type { HealthItem, HealthItemType } from './types';
@@ -16,24 +16,22 @@ export const itemSchema = z
   .object({
     name: requiredText(),
     details: optionalText(MAX_DETAILS_LENGTH),
-    date: z.nullable(z.string()),
-    end_date: z.nullable(z.string()),
-    schedule_times: z.array(z.string()).check(
-      z.refine((times) => new Set(times).size === times.length, {
-        error: () => i18n.t('health.editor.duplicateTime'),
-      }),
+    date: z.string().nullable(),
+    end_date: z.string().nullable(),
+    schedule_times: z.array(z.string()).refine(
+      (times) => new Set(times).size === times.length,
+      () => ({ message: i18n.t('health.editor.duplicateTime') }),
     ),
-    weekdays: z
-      .array(z.number())
-      .check(z.minLength(1, { error: () => i18n.t('health.editor.noWeekday') })),
-    time: z.nullable(z.string()),
-    reminder_minutes: z.nullable(z.number()),
+    weekdays: z.array(z.number()).refine(
+      ({ length }) => length > 0,
+      () => ({ message: i18n.t('health.editor.noWeekday') }),
+    ),
+    time: z.string().nullable(),
+    reminder_minutes: z.number().nullable(),
   })
-  .check(
-    z.refine(({ date, end_date }) => date === null || end_date === null || date <= end_date, {
-      path: ['end_date'],
-      error: () => i18n.t('health.editor.endBeforeStart'),
-    }),
+  .refine(
+    ({ date, end_date }) => date === null || end_date === null || date <= end_date,
+    () => ({ path: ['end_date'], message: i18n.t('health.editor.endBeforeStart') }),
   );
 
 export type ItemValues = z.infer<typeof itemSchema>;

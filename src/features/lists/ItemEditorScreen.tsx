@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { AISLE_EMOJIS, AISLES } from './aisles';
 import { deleteItem, describeItem } from './mutations';

@@ -17,7 +17,7 @@ export const AISLE_EMOJIS: Record<Aisle, string> = {
   other: '🛒',
 };
 
-export const AISLES = Object.keys(AISLE_EMOJIS) as Aisle[];
+export const AISLES = Object.keys(AISLE_EMOJIS) as [Aisle, ...Aisle[]];
 
 /** Folded words in English, German, Bosnian and Spanish. An earlier aisle wins: "frozen peas". */
 const KEYWORDS: [Aisle, string][] = [

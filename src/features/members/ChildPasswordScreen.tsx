@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import {
   Button,
@@ -23,9 +23,10 @@ import { useFamily, useRecord } from '@/store/records';
 const MIN_PASSWORD_LENGTH = 8;
 
 const schema = z.object({
-  password: z
-    .string()
-    .check(z.minLength(MIN_PASSWORD_LENGTH, { error: () => i18n.t('members.password.hint') })),
+  password: z.string().refine(
+    ({ length }) => length >= MIN_PASSWORD_LENGTH,
+    () => ({ message: i18n.t('members.password.hint') }),
+  ),
 });
 
 export function ChildPasswordScreen({ route }: ScreenProps<'ChildPassword'>) {

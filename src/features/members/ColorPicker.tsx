@@ -7,7 +7,7 @@ import { MEMBER_ACCENTS, radius, size, spacing, useTheme } from '@/theme';
 
 type MemberColor = Member['color'];
 
-export const MEMBER_COLORS = Object.keys(MEMBER_ACCENTS) as MemberColor[];
+export const MEMBER_COLORS = Object.keys(MEMBER_ACCENTS) as [MemberColor, ...MemberColor[]];
 
 interface ColorPickerProps {
   value: MemberColor;

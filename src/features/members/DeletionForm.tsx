@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import {
   Button,
@@ -23,12 +23,13 @@ import { spacing } from '@/theme';
 const CONFIRMATION_WORD = 'DELETE';
 
 const schema = z.object({
-  confirmation: z.string().check(
-    z.trim(),
-    z.refine((text) => text === CONFIRMATION_WORD, {
-      error: () => i18n.t('members.deletion.confirmation'),
-    }),
-  ),
+  confirmation: z
+    .string()
+    .trim()
+    .refine(
+      (text) => text === CONFIRMATION_WORD,
+      () => ({ message: i18n.t('members.deletion.confirmation') }),
+    ),
 });
 
 export interface Consequence {

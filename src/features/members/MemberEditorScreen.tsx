@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { ColorPicker, MEMBER_COLORS } from './ColorPicker';
 import { sendFamilyWrite } from './requests';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { getVisibility } from './selectors';
 import { MAX_BODY_LENGTH, type Note, VISIBILITIES } from './types';
@@ -11,16 +11,14 @@ export const noteSchema = z
     title: requiredText(),
     body: optionalText(MAX_BODY_LENGTH),
     // uri is set for a photo that has not been uploaded yet.
-    attachments: z.array(z.object({ key: z.string(), uri: z.optional(z.string()) })),
+    attachments: z.array(z.object({ key: z.string(), uri: z.string().optional() })),
     visibility: z.enum(VISIBILITIES),
     visible_to_ids: z.array(z.string()),
     is_pinned: z.boolean(),
   })
-  .check(
-    z.refine((values) => values.visibility !== 'members' || values.visible_to_ids.length > 0, {
-      path: ['visible_to_ids'],
-      error: () => i18n.t('notes.chooseMember'),
-    }),
+  .refine(
+    (values) => values.visibility !== 'members' || values.visible_to_ids.length > 0,
+    () => ({ path: ['visible_to_ids'], message: i18n.t('notes.chooseMember') }),
   );
 
 export type NoteValues = z.infer<typeof noteSchema>;

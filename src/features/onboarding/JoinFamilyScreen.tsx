@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { MAX_DISPLAY_NAME_LENGTH, OnboardingForm } from './OnboardingForm';
 
@@ -14,10 +14,9 @@ import { useSession } from '@/store/session';
 const INVITE_CODE_LENGTH = 8;
 
 const schema = z.object({
-  code: z.string().check(
-    z.refine((code) => code.replace(/[\s-]/g, '').length === INVITE_CODE_LENGTH, {
-      error: () => i18n.t('onboarding.codeLength'),
-    }),
+  code: z.string().refine(
+    (code) => code.replace(/[\s-]/g, '').length === INVITE_CODE_LENGTH,
+    () => ({ message: i18n.t('onboarding.codeLength') }),
   ),
   display_name: requiredText(MAX_DISPLAY_NAME_LENGTH),
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import type { TFunction } from 'i18next';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { Routine, RoutineStep } from './types';
 
@@ -12,18 +12,20 @@ import { ALL_WEEKDAYS, WORKDAYS } from '@/lib/weekdays';
 
 export const routineSchema = z.object({
   name: requiredText(),
-  assignee_id: z.string().check(z.minLength(1, { error: () => i18n.t('routines.chooseMember') })),
-  weekdays: z
-    .array(z.number())
-    .check(z.minLength(1, { error: () => i18n.t('routines.chooseDay') })),
-  steps: z.array(z.object({ id: z.string(), title: optionalText(MAX_TITLE_LENGTH) })).check(
-    z.refine((steps) => steps.some(({ title }) => title !== ''), {
-      error: () => i18n.t('routines.addOneStep'),
-      path: [0, 'title'],
-    }),
+  assignee_id: z.string().refine(
+    ({ length }) => length > 0,
+    () => ({ message: i18n.t('routines.chooseMember') }),
+  ),
+  weekdays: z.array(z.number()).refine(
+    ({ length }) => length > 0,
+    () => ({ message: i18n.t('routines.chooseDay') }),
+  ),
+  steps: z.array(z.object({ id: z.string(), title: optionalText(MAX_TITLE_LENGTH) })).refine(
+    (steps) => steps.some(({ title }) => title !== ''),
+    () => ({ message: i18n.t('routines.addOneStep'), path: [0, 'title'] }),
   ),
   points: integerText(0, MAX_POINTS, { isOptional: true }),
-  reminder_time: z.nullable(z.string()),
+  reminder_time: z.string().nullable(),
 });
 
 export type RoutineValues = z.infer<typeof routineSchema>;

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { MAX_RADIUS_M, MIN_RADIUS_M, PLACE_KINDS, type SafePlace } from './types';
 
@@ -17,10 +17,9 @@ function parseDegrees(text: string, maxDegrees: number): number | null {
 }
 
 function createDegreesSchema(maxDegrees: number) {
-  return z.string().check(
-    z.refine((text) => parseDegrees(text, maxDegrees) !== null, {
-      error: () => i18n.t('safety.degreesRange', { max: maxDegrees }),
-    }),
+  return z.string().refine(
+    (text) => parseDegrees(text, maxDegrees) !== null,
+    () => ({ message: i18n.t('safety.degreesRange', { max: maxDegrees }) }),
   );
 }
 
@@ -29,7 +28,7 @@ export const placeSchema = z.object({
   kind: z.enum(PLACE_KINDS),
   lat: createDegreesSchema(MAX_LATITUDE),
   lng: createDegreesSchema(MAX_LONGITUDE),
-  radius_m: z.number().check(z.gte(MIN_RADIUS_M), z.lte(MAX_RADIUS_M)),
+  radius_m: z.number().min(MIN_RADIUS_M).max(MAX_RADIUS_M),
 });
 
 export type PlaceValues = z.infer<typeof placeSchema>;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { isPhoneNumber } from './contactLinks';
 import { buildNewRecordFields } from './mutations';
@@ -16,15 +16,13 @@ import { createRecord, updateRecord } from '@/store/mutations';
 const schema = z.object({
   name: requiredText(),
   description: optionalText(MAX_TITLE_LENGTH),
-  phone: optionalText(30).check(
-    z.refine((text) => text === '' || isPhoneNumber(text), {
-      error: () => i18n.t('school.contacts.invalidPhone'),
-    }),
+  phone: optionalText(30).refine(
+    (text) => text === '' || isPhoneNumber(text),
+    () => ({ message: i18n.t('school.contacts.invalidPhone') }),
   ),
-  email: optionalText(254).check(
-    z.refine((text) => text === '' || /^[^\s@]+@[^\s@]+\.[^\s@]{2,}$/.test(text), {
-      error: () => i18n.t('school.contacts.invalidEmail'),
-    }),
+  email: optionalText(254).refine(
+    (text) => text === '' || /^[^\s@]+@[^\s@]+\.[^\s@]{2,}$/.test(text),
+    () => ({ message: i18n.t('school.contacts.invalidEmail') }),
   ),
 });
 

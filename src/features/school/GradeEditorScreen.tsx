@@ -1,7 +1,7 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { SubjectChips } from './SubjectChips';
 import { buildNewRecordFields } from './mutations';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { getDayPeriods, getPeriodSlot, getTimeSlots, suggestNextSlot } from './timetable';
 import { MAX_SUBJECT_LENGTH, type SchoolPeriod } from './types';
@@ -16,11 +16,9 @@ export const periodSchema = z
     start_time: z.string(),
     end_time: z.string(),
   })
-  .check(
-    z.refine(({ start_time, end_time }) => start_time < end_time, {
-      path: ['end_time'],
-      error: () => i18n.t('school.timetable.endBeforeStart'),
-    }),
+  .refine(
+    ({ start_time, end_time }) => start_time < end_time,
+    () => ({ path: ['end_time'], message: i18n.t('school.timetable.endBeforeStart') }),
   );
 
 export type PeriodValues = z.infer<typeof periodSchema>;

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { sendBackTask } from './mutations';
 import { MAX_REASON_LENGTH, type Task } from './types';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { MAX_NOTES_LENGTH, REPEATS, type Task } from './types';
 
@@ -14,14 +14,16 @@ const DATE_ONLY_TIME = '12:00';
 export const taskSchema = z.object({
   title: requiredText(),
   notes: optionalText(MAX_NOTES_LENGTH),
-  assignee_id: z.nullable(z.string()),
-  subject_id: z.nullable(z.string()),
-  dueDate: z.nullable(z.string()).check(
-    z.refine((date) => date === null || (date >= '2000' && date < '2101'), {
-      error: () => i18n.t('tasks.dueDateRange'),
-    }),
-  ),
-  dueTime: z.nullable(z.string()),
+  assignee_id: z.string().nullable(),
+  subject_id: z.string().nullable(),
+  dueDate: z
+    .string()
+    .nullable()
+    .refine(
+      (date) => date === null || (date >= '2000' && date < '2101'),
+      () => ({ message: i18n.t('tasks.dueDateRange') }),
+    ),
+  dueTime: z.string().nullable(),
   repeat: z.enum(REPEATS),
   rotation_ids: z.array(z.string()),
   points: integerText(0, MAX_POINTS, { isOptional: true }),
