@@ -1,15 +1,23 @@
-import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import {
+  DefaultTheme as NavigationDefaultTheme,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import {
+  configureFonts,
+  DefaultTheme as PaperDefaultTheme,
+  type MD3Theme,
+} from 'react-native-paper';
 
 import { brand, fonts, type Theme } from './tokens';
 
+/** The default theme is light, so this sets every colour that Modal and Snackbar show. */
 export function createPaperTheme({ colors, isDark }: Theme): MD3Theme {
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
+    ...PaperDefaultTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: 'normal' } }),
     colors: {
-      ...base.colors,
+      ...PaperDefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       background: colors.background,
@@ -29,7 +37,7 @@ export function createPaperTheme({ colors, isDark }: Theme): MD3Theme {
 export function createNavigationTheme({ colors, isDark }: Theme): NavigationTheme {
   return {
     dark: isDark,
-    fonts: DefaultTheme.fonts,
+    fonts: NavigationDefaultTheme.fonts,
     colors: {
       primary: colors.primary,
       background: colors.background,
