@@ -1,8 +1,9 @@
+import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { LanguageSheet } from './LanguageSheet';
@@ -43,7 +44,7 @@ export function WelcomeScreen() {
           </Touchable>
 
           <View style={styles.introduction}>
-            <Image source={require('../../../assets/splash-icon.png')} style={styles.logo} />
+            <Image source={require('../../../assets/logo.svg')} style={styles.logo} />
             <Text role="heading" variant="display" color="onBrand">
               Porchlight
             </Text>
