@@ -70,6 +70,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    '@react-native-vector-icons/ionicons',
     ['expo-localization', { supportedLocales: ['en', 'de', 'bs', 'es'] }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [

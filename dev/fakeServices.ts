@@ -30,6 +30,7 @@ export function createFakeServices(apiUrl: string): Services {
     DatePicker: FakeDatePicker,
     deviceCalendar: fakeDeviceCalendar,
     documents: fakeDocuments,
+    iconFonts: { Ionicons: require('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf') },
     images: fakeImages,
     location: fakeLocation,
     maps: fakeMaps,

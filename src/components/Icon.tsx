@@ -1,4 +1,4 @@
-import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons';
+import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
 import { View } from 'react-native';
 
 import { type ColorName, radius, useTheme } from '@/theme';

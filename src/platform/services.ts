@@ -1,3 +1,5 @@
+import type { FontSource } from 'expo-font';
+
 import type { SetNativeAppearance } from './interfaces/appearance';
 import type { Billing } from './interfaces/billing';
 import type { CrashReporter } from './interfaces/crashReporter';
@@ -20,6 +22,8 @@ export interface Services {
   DatePicker: DatePicker;
   deviceCalendar: DeviceCalendar;
   documents: Documents;
+  /** Icon fonts to load at start, by family name. A native build embeds them, and needs none. */
+  iconFonts?: Record<string, FontSource>;
   images: Images;
   location: Location;
   maps: Maps;
