@@ -3,14 +3,32 @@ const expoConfig = require('eslint-config-expo/flat');
 
 const HERMES_GAP = 'Hermes does not implement this.';
 const BUNDLE_SIZE = 'Import the single module: Metro bundles everything that an index exports.';
+const LARGE_IMPORTS = [
+  ...['date-fns', 'date-fns/locale', '@expo-google-fonts/rubik'].map((name) => ({
+    name,
+    message: BUNDLE_SIZE,
+  })),
+  ...['zod', 'zod/mini', 'zod/v4'].map((name) => ({
+    name,
+    message: 'Import zod/v3: every entry of version 4 bundles all of its locales.',
+  })),
+  {
+    name: '@react-native-vector-icons/ionicons',
+    message: 'Import /static: the index bundles a second copy of the font.',
+  },
+  {
+    name: 'react-native-paper',
+    importNames: ['MD3DarkTheme', 'MD3LightTheme'],
+    message: 'The Babel plugin of Paper cannot map this name, and bundles the whole library.',
+  },
+];
 
 function restrictImports(...groups) {
-  const paths = ['date-fns', 'date-fns/locale', '@expo-google-fonts/rubik'];
   return {
     'no-restricted-imports': [
       'error',
       {
-        paths: paths.map((name) => ({ name, message: BUNDLE_SIZE, allowTypeImports: true })),
+        paths: LARGE_IMPORTS.map((path) => ({ ...path, allowTypeImports: true })),
         patterns: [{ group: ['**/dev/**', ...groups], message: 'Imports point one way.' }],
       },
     ],

@@ -1,4 +1,4 @@
-/** Exports the production bundles, checks that they hold nothing from dev/, and prints their size. */
+/** Exports the production bundles, and checks their size and that they hold nothing from dev/. */
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -6,15 +6,17 @@ import path from 'node:path';
 
 type Metadata = Record<string, { bundle: string; assets: { path: string }[] }>;
 
+const MAX_ANDROID_SIZE_MB = 7.2;
+
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'porchlight-export-'));
 
 function readJson<T>(file: string): T {
   return JSON.parse(readFileSync(path.join(outputDirectory, file), 'utf8'));
 }
 
-function getMegabytes(files: string[]): string {
+function getMegabytes(files: string[]): number {
   const sizes = [...new Set(files)].map((file) => statSync(path.join(outputDirectory, file)).size);
-  return (sizes.reduce((sum, size) => sum + size, 0) / 1e6).toFixed(2);
+  return sizes.reduce((sum, size) => sum + size, 0) / 1e6;
 }
 
 try {
@@ -38,10 +40,12 @@ try {
     const devSources = projectSources.filter((source) => /(^|\/)dev\//.test(source));
     if (devSources.length > 0)
       throw new Error(`The ${platform} bundle holds ${devSources.join(', ')}`);
-    const assetPaths = assets.map((asset) => asset.path);
-    console.log(
-      `${platform}: bundle ${getMegabytes([bundle])} MB, assets ${getMegabytes(assetPaths)} MB`,
-    );
+    const bundleMb = getMegabytes([bundle]);
+    const assetsMb = getMegabytes(assets.map((asset) => asset.path));
+    console.log(`${platform}: bundle ${bundleMb.toFixed(2)} MB, assets ${assetsMb.toFixed(2)} MB`);
+    if (platform === 'android' && bundleMb + assetsMb >= MAX_ANDROID_SIZE_MB) {
+      throw new Error(`The android bundle and assets must total under ${MAX_ANDROID_SIZE_MB} MB`);
+    }
   }
 } finally {
   rmSync(outputDirectory, { recursive: true });
