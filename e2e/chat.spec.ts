@@ -127,8 +127,10 @@ test('older messages are paged in without moving the list', async ({ openPhone }
   await parent.route(/before_sequence/, (route) => pageGate.then(() => route.continue()));
   await openThread(parent, 'Family');
   const oldestCached = getBubbles(parent, 'Number 21.');
+  // Rows render in batches, and the footer follows the last rendered one, not the oldest cached.
   await expect(async () => {
     await parent.getByRole('log').evaluate((list) => (list.scrollTop = list.scrollHeight));
+    await expect(oldestCached).toBeInViewport({ timeout: 500 });
     await expect(parent.getByRole('button', { name: 'Show older' })).toBeInViewport({
       timeout: 500,
     });

@@ -18,6 +18,8 @@ import { createStyles, radius, spacing } from '@/theme';
 // Within this distance of the newest message, the list follows new ones and marks them read.
 const FOLLOW_DISTANCE = 120;
 const KEEP_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_DISTANCE };
+// Without a threshold, FlatList loads the older page only within 2 points of its end.
+const PREFETCH_SCREEN_COUNT = 1;
 // Day separators change only at midnight, which is on a quarter hour in every time zone.
 const DAY_CHECK_INTERVAL_MS = 15 * 60_000;
 
@@ -74,6 +76,7 @@ export function MessageList({ thread, listRef, empty }: MessageListProps) {
         initialNumToRender={15}
         ListFooterComponent={hasOlder ? <HistoryFooter pager={pager} /> : null}
         onEndReached={hasOlder && !pager.error ? pager.loadMore : undefined}
+        onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
         onScroll={({ nativeEvent }) =>
           setIsNewestVisible(nativeEvent.contentOffset.y <= FOLLOW_DISTANCE)
         }

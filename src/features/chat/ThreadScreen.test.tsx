@@ -9,6 +9,7 @@ import * as BubbleModule from './MessageBubble';
 import type { Message } from './types';
 
 import { isPushSuppressed } from '@/features/notifications/hooks';
+import * as apiClient from '@/lib/api/client';
 import { getSocket } from '@/lib/sync/socket';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
@@ -68,6 +69,25 @@ test('a new message renders only itself and its neighbour', async () => {
   const sequences = new Set(bubble.mock.calls.map(([{ message }]) => message.sequence));
   bubble.mockRestore();
   expect(sequences).toEqual(new Set([3, 4]));
+});
+
+test('the older page is requested before the list reaches its end', async () => {
+  await renderThread([buildMessage(21), buildMessage(22)]);
+  const sendJson = jest.spyOn(apiClient, 'sendJson').mockReturnValue(new Promise(() => {}));
+  const row = screen.getByText('Message 22');
+  fireEvent(row, 'contentSizeChange', 390, 2000);
+
+  fireEvent.scroll(row, {
+    nativeEvent: {
+      contentOffset: { y: 1000 },
+      contentSize: { height: 2000 },
+      layoutMeasurement: { height: 700 },
+    },
+  });
+
+  const queries = sendJson.mock.calls.map(([, , options]) => options?.query);
+  sendJson.mockRestore();
+  expect(queries).toMatchObject([{ before_sequence: 21 }]);
 });
 
 test('a message that is too long keeps the typed text and cannot be sent', async () => {
