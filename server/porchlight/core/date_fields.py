@@ -9,8 +9,8 @@ from django_stubs_ext import StrOrPromise
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-MIN_YEAR = 1900
-MAX_YEAR = 2100
+MIN_DATE = date(1900, 1, 1)
+MAX_DATE = date(2199, 12, 31)
 
 
 @dataclass(frozen=True)
@@ -26,6 +26,11 @@ class YearRangeValidator:
             raise serializers.ValidationError(self.message)
 
 
+validate_date_range = YearRangeValidator(
+    MIN_DATE.year, MAX_DATE.year, _("Choose a date from 1900 to 2199.")
+)
+
+
 # OpenAPI's "time" format requires a UTC offset, which a wall-clock time does not have.
 @extend_schema_field({"type": "string", "pattern": "^([01][0-9]|2[0-3])(:[0-5][0-9]){1,2}$"})
 class ClockTimeField(serializers.TimeField):
@@ -37,9 +42,7 @@ class ClockTimeField(serializers.TimeField):
 
 
 class CalendarDateField(serializers.DateField):
-    default_validators = [
-        YearRangeValidator(MIN_YEAR, MAX_YEAR, _("Choose a date between 1900 and 2100."))
-    ]
+    default_validators = [validate_date_range]
 
 
 class WeekdaysField(serializers.ListField):

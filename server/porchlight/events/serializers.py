@@ -2,29 +2,21 @@ from datetime import timedelta
 from typing import Any
 
 from django.utils.translation import gettext as _
-from django.utils.translation import gettext_lazy
 from rest_framework import serializers
 
-from porchlight.core.date_fields import WeekdaysField, YearRangeValidator
+from porchlight.core.date_fields import CalendarDateField, WeekdaysField, validate_date_range
 from porchlight.events.models import (
     LAST_WEEK_OF_MONTH,
-    MAX_DATE,
     MAX_DURATION_DAYS,
     MAX_EXCLUDED_DATE_COUNT,
     MAX_RECURRENCE_INTERVAL,
     MAX_REMINDER_MINUTES,
-    MIN_DATE,
     Event,
     Recurrence,
     Scope,
 )
 from porchlight.sync.serializers import MemberIdsField, RecordSerializer
 
-DATE_VALIDATORS = [
-    YearRangeValidator(
-        MIN_DATE.year, MAX_DATE.year, gettext_lazy("Choose a date from 1900 to 2199.")
-    )
-]
 DATE_FIELDS = ("start_date", "end_date")
 INSTANT_FIELDS = ("start_at", "end_at")
 
@@ -56,7 +48,7 @@ class EventSerializer(RecordSerializer):
         [1, 2, 3, 4, LAST_WEEK_OF_MONTH], allow_null=True, required=False
     )
     excluded_dates = serializers.ListField(
-        child=serializers.DateField(validators=DATE_VALIDATORS),
+        child=CalendarDateField(),
         max_length=MAX_EXCLUDED_DATE_COUNT,
         required=False,
     )
@@ -93,14 +85,14 @@ class EventSerializer(RecordSerializer):
         read_only_fields = ["original_date"]
         extra_kwargs = {
             "reminder_minutes": {"max_value": MAX_REMINDER_MINUTES},
-            "start_at": {"validators": DATE_VALIDATORS},
-            "end_at": {"validators": DATE_VALIDATORS},
+            "start_at": {"validators": [validate_date_range]},
+            "end_at": {"validators": [validate_date_range]},
             "time_zone": {"required": False, "help_text": "Defaults to the family's zone."},
-            "start_date": {"validators": DATE_VALIDATORS},
-            "end_date": {"validators": DATE_VALIDATORS},
+            "start_date": {"validators": [validate_date_range]},
+            "end_date": {"validators": [validate_date_range]},
             "recurrence_interval": {"min_value": 1, "max_value": MAX_RECURRENCE_INTERVAL},
             "recurrence_day_of_month": {"min_value": 1, "max_value": 31},
-            "recurrence_end_date": {"validators": DATE_VALIDATORS},
+            "recurrence_end_date": {"validators": [validate_date_range]},
         }
 
     def validate_recurrence_week_of_month(self, week_of_month: int | str | None) -> int | None:
@@ -123,7 +115,7 @@ class EventSerializer(RecordSerializer):
 
 
 class DeleteOccurrencesSerializer(serializers.Serializer):
-    occurrence_date = serializers.DateField(validators=DATE_VALIDATORS)
+    occurrence_date = CalendarDateField()
     scope = serializers.ChoiceField(Scope.choices)
 
 

@@ -3,7 +3,7 @@ from uuid import UUID
 from django.utils.translation import gettext_lazy as _
 from rest_framework import serializers
 
-from porchlight.core.date_fields import MAX_YEAR, YearRangeValidator
+from porchlight.core.date_fields import YearRangeValidator
 from porchlight.families.models import Member
 from porchlight.media.fields import MediaKeyField
 from porchlight.sync.serializers import (
@@ -15,9 +15,8 @@ from porchlight.sync.serializers import (
 from porchlight.tasks.models import MAX_REASON_LENGTH, Task
 from porchlight.tasks.selectors import get_visible_pets, is_assignable
 
-validate_due_year = YearRangeValidator(
-    2000, MAX_YEAR, _("Choose a due date between 2000 and 2100.")
-)
+# Narrower than validate_date_range: create_successor iterates from due_at under the family lock.
+validate_due_year = YearRangeValidator(2000, 2100, _("Choose a due date between 2000 and 2100."))
 
 
 def filter_assignable_ids(member_ids: list[UUID]) -> list[UUID]:

@@ -8,6 +8,7 @@ from zoneinfo import ZoneInfo
 from django.utils.translation import gettext as _
 from icalendar import Component, vDDDLists, vDDDTypes
 
+from porchlight.core.date_fields import MAX_DATE, MIN_DATE
 from porchlight.core.models import MAX_TITLE_LENGTH
 from porchlight.events import models
 from porchlight.exports.ics.report import Remark, RemarkReason
@@ -82,9 +83,7 @@ def get_title(component: Component) -> str:
 
 
 def validate_date(value: Any) -> date:
-    if not isinstance(value, date) or not (
-        models.MIN_DATE.year <= value.year <= models.MAX_DATE.year
-    ):
+    if not isinstance(value, date) or not (MIN_DATE.year <= value.year <= MAX_DATE.year):
         raise InvalidDatesError(f"Expected a date from 1900 to 2199, got {value!r}")
     return value
 

@@ -6,7 +6,8 @@ from typing import Any
 
 from dateutil.relativedelta import relativedelta
 
-from porchlight.events.models import MAX_DATE, MAX_EXCLUDED_DATE_COUNT, Recurrence
+from porchlight.core.date_fields import MAX_DATE
+from porchlight.events.models import MAX_EXCLUDED_DATE_COUNT, Recurrence
 from porchlight.exports.ics import rules
 from porchlight.exports.ics.entries import (
     Entry,

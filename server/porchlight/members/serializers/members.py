@@ -5,7 +5,7 @@ from django.utils.translation import gettext_lazy as _
 from rest_framework import serializers
 
 from porchlight.accounts.passwords import validate_new_password
-from porchlight.core.date_fields import MIN_YEAR
+from porchlight.core.date_fields import MIN_DATE
 from porchlight.families.models import Member, Role
 from porchlight.families.roles import PERMISSION_NAMES
 from porchlight.sync.serializers import RecordSerializer
@@ -54,7 +54,7 @@ class MemberSerializer(RecordSerializer):
 
     def validate_birth_year(self, birth_year: int | None) -> int | None:
         current_year = self.context["member"].family.get_today().year
-        if birth_year is not None and not MIN_YEAR <= birth_year <= current_year:
+        if birth_year is not None and not MIN_DATE.year <= birth_year <= current_year:
             raise serializers.ValidationError(_("Enter a year between 1900 and this year."))
         return birth_year
 
