@@ -68,7 +68,7 @@ export const safety: Translation<typeof english> = {
   arrivedQuestion: 'Gdje si sada?',
   somewhereElse: 'Negdje drugdje',
   parentsSee: 'Šta vide tvoji roditelji',
-  lastRequest: '{{name}} pita gdje si',
+  lastRequest: '{{name}}: zahtjev za tvoju lokaciju',
   retentionNote:
     'Čuva se samo tvoja posljednja lokacija, 7 dana. Obavijesti se brišu nakon 30 dana.',
   automaticAlerts: 'Automatske obavijesti',

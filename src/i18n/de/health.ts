@@ -18,7 +18,7 @@ export const health: Translation<typeof english> = {
   notAllowedMessage: 'Ein Elternteil kann das unter „Mitglieder“ einschalten.',
   premium: 'Premium',
   records: 'Einträge',
-  todaysDoses: 'Heutige Dosen',
+  todaysDoses: 'Einnahmen heute',
   addFor: 'Für {{name}} hinzufügen',
   nothingFor: 'Noch nichts für {{name}}',
   parentsAdd: 'Eltern legen Gesundheitseinträge an.',
@@ -59,7 +59,7 @@ export const health: Translation<typeof english> = {
   noDoseDue: 'Keine Dosis zu dieser Zeit',
   noDoseDueMessage:
     'Der Plan für {{name}} sieht dann keine Dosis vor. Vielleicht wurde er geändert oder ist beendet.',
-  noRecentDoses: 'Keine Dosen in letzter Zeit',
+  noRecentDoses: 'Keine Einnahmen in letzter Zeit',
   noRecentDosesMessage: 'Hier steht zu jeder Dosis, wer sie wann gegeben hat.',
   reminder: {
     title: 'Erinnerung für {{name}}',
@@ -118,7 +118,7 @@ export const health: Translation<typeof english> = {
     doseNumber: 'Dosis {{number}}',
     addTime: 'Weitere Uhrzeit',
     removeTime: '{{time}} entfernen',
-    duplicateTime: 'Zwei Dosen haben dieselbe Uhrzeit.',
+    duplicateTime: 'Diese Uhrzeit ist doppelt eingetragen.',
     days: 'Tage',
     noWeekday: 'Wähle mindestens einen Tag.',
     firstDay: 'Erster Tag',

@@ -20,7 +20,7 @@ export const safety: Translation<typeof english> = {
   },
   noLocation: 'Sin ubicación compartida',
   noLocationForChild: 'Tus padres solo la ven si la compartes.',
-  noLogin: 'No tiene acceso en un teléfono',
+  noLogin: 'No tiene cuenta en un teléfono',
   sharingOff: 'Compartir ubicación está desactivado',
   sharingOffForChild: 'Tus padres solo ven lo que envías con los dos botones de arriba.',
   noChildren: 'Aún no hay menores',
