@@ -2653,7 +2653,8 @@ paths:
   /api/v1/families/{family_id}/members/{id}/delete-account:
     post:
       operationId: families_members_delete_account_create
-      description: Remove a child, and erase the child's account and personal records.
+      description: Erase a child's personal records and, unless already removed, the
+        child's account.
       parameters:
       - in: header
         name: Idempotency-Key
@@ -7568,6 +7569,9 @@ components:
           type: string
           x-spec-enum-id: 5b153fa4ee0078cd
           readOnly: true
+        is_deleted:
+          type: boolean
+          readOnly: true
         display_name:
           type: string
           maxLength: 60
@@ -7614,6 +7618,7 @@ components:
       - display_name
       - emoji
       - id
+      - is_deleted
       - permissions
       - points_balance
       - role

@@ -14,6 +14,7 @@ export function buildMember(fields: Partial<Member> = {}): Member {
     user_id: randomUUID(),
     role: 'parent',
     status: 'active',
+    is_deleted: false,
     display_name: 'Amina',
     color: 'magenta',
     emoji: '👩',

@@ -96,6 +96,8 @@ class Member(FamilyRecord):
     )
     role = models.CharField(max_length=16, choices=Role)
     status = models.CharField(max_length=8, choices=MemberStatus, default=MemberStatus.ACTIVE)
+    # True once a removed member's personal records are purged, or await the purge job.
+    is_deleted = models.BooleanField(default=False)
     display_name = models.CharField(max_length=MAX_DISPLAY_NAME_LENGTH)
     color = models.CharField(max_length=8, choices=MemberColor)
     emoji = models.CharField(max_length=16)

@@ -19,6 +19,13 @@ def get_visible_notifications(member: Member) -> QuerySet[Notification]:
     return Notification.objects.filter(member=member)
 
 
+def get_notifications_with_copied_titles(member: Member) -> QuerySet[Notification]:
+    """Rows that outlive the record they name, so that its audience cannot be checked again."""
+    return get_visible_notifications(member).filter(
+        ref_collection="families", params__has_key="title"
+    )
+
+
 def filter_recent_notifications(
     notifications: QuerySet[Notification], member: Member
 ) -> QuerySet[Notification]:

@@ -61,6 +61,14 @@ def test_cancellation_outlives_the_event(demo, parent_client):
     assert notification["params"] == {"title": "Swimming", "date": "2027-03-03", "scope": "this"}
 
 
+def test_role_change_deletes_the_title_of_a_cancelled_event(demo, parent_client):
+    parent_client.delete(f"events/{create_event(parent_client)}")
+
+    parent_client.post(f"members/{demo.adult.id}/change-role", {"role": "service_worker"})
+
+    assert get_notified_names("event_cancelled") == ["Jonas", "Lena"]
+
+
 def test_cancelled_occurrence_names_its_date(demo, parent_client):
     event_id = create_event(parent_client, assignee_ids=[demo.child.id], recurrence="weekly")
 

@@ -2,6 +2,7 @@ import pytest
 
 from porchlight.accounts.models import User
 from porchlight.families.models import Family
+from porchlight.health.models import HealthItem
 from tests.members.support import (
     CONFIRMATION,
     accept_invite,
@@ -109,6 +110,30 @@ def test_child_without_a_login_is_erased_at_once(demo, parent_client):
 
     member = parent_client.pull_records("members")[str(demo.young_child.id)]
     assert (member["display_name"], member["birth_year"]) == ("Former member", None)
+
+
+def test_removed_childs_records_are_erased_at_once(demo, parent_client):
+    parent_client.create_record("health-items", member_id=demo.child.id, type="allergy", name="Nut")
+    parent_client.delete(f"members/{demo.child.id}")
+
+    parent_client.post(f"members/{demo.child.id}/delete-account", CONFIRMATION)
+
+    assert not HealthItem.objects.exists()
+    assert parent_client.pull_records("members")[str(demo.child.id)]["is_deleted"]
+
+
+def test_erasing_a_removed_childs_records_keeps_the_account(demo, parent_client, child_client):
+    parent_client.delete(f"members/{demo.child.id}")
+
+    parent_client.post(f"members/{demo.child.id}/delete-account", CONFIRMATION)
+
+    assert child_client.get("/api/v1/me").status_code == 200
+
+
+def test_child_awaiting_the_purge_job_is_marked_deleted(demo, parent_client):
+    parent_client.post(f"members/{demo.child.id}/delete-account", CONFIRMATION)
+
+    assert parent_client.pull_records("members")[str(demo.child.id)]["is_deleted"]
 
 
 def test_parent_cannot_delete_an_adults_account(demo, parent_client):

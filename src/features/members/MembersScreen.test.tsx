@@ -47,3 +47,22 @@ test('removing a child says that their records stay stored', async () => {
     await screen.findByText(/records stay stored.*“Delete profile and data”/),
   ).toBeOnTheScreen();
 });
+
+test('a parent can erase the records of a removed child', async () => {
+  const child = buildMember({ role: 'child', status: 'removed' });
+  const destination = { name: 'Members', params: undefined } as const;
+  await renderApp({ records: { members: [child] }, destination });
+
+  await userEvent.press(screen.getByText('Erase stored records'));
+
+  expect(await screen.findByText(/If they have a login, they keep it/)).toBeOnTheScreen();
+});
+
+test('a child whose records are erased is not listed', async () => {
+  const child = buildMember({ role: 'child', status: 'removed', is_deleted: true });
+  const destination = { name: 'Members', params: undefined } as const;
+
+  await renderApp({ records: { members: [child] }, destination });
+
+  expect(screen.queryByText('Removed children')).toBeNull();
+});

@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { RoleTile } from './RoleTile';
 import { type Invite, isOwner } from './roles';
-import { formatInviteCode, groupMembers, selectOpenInvites } from './selectors';
+import {
+  formatInviteCode,
+  groupMembers,
+  selectErasableChildren,
+  selectOpenInvites,
+} from './selectors';
 
 import {
   Avatar,
@@ -94,6 +99,7 @@ export function MembersScreen() {
           </Card>
         </>
       )}
+      {canManage && <RemovedChildrenSection />}
       {members.length === 1 && invites.length === 0 && (
         <EmptyState
           icon="people-outline"
@@ -154,6 +160,30 @@ function MemberRow({ member }: { member: Member }) {
       hasChevron
       onPress={() => navigation.navigate('Member', { memberId: member.id })}
     />
+  );
+}
+
+function RemovedChildrenSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const children = selectErasableChildren(useRecords('members'));
+  if (children.length === 0) return null;
+  return (
+    <>
+      <SectionHeader isQuiet title={t('members.removedChildren')} />
+      <Card>
+        {children.map((child) => (
+          <Row
+            key={child.id}
+            title={child.display_name}
+            detail={t('members.deleteChild.recordsTitle')}
+            leading={<Avatar member={child} size={40} />}
+            hasChevron
+            onPress={() => navigation.navigate('DeleteChild', { memberId: child.id })}
+          />
+        ))}
+      </Card>
+    </>
   );
 }
 

@@ -30,6 +30,13 @@ export function groupMembers(members: readonly Member[]): [MemberGroup, Member[]
     .filter(([, groupedMembers]) => groupedMembers.length > 0);
 }
 
+/** Removed children whose health and school records are still stored. */
+export function selectErasableChildren(members: readonly Member[]): Member[] {
+  return members.filter(
+    ({ role, status, is_deleted }) => role === 'child' && status === 'removed' && !is_deleted,
+  );
+}
+
 export function isInviteOpen(invite: Invite, now: Date): boolean {
   return invite.used_by_member_id === null && Date.parse(invite.expires_at) > now.getTime();
 }

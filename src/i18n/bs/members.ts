@@ -43,6 +43,7 @@ export const members: Translation<typeof english> = {
   addChild: 'Dodaj dijete',
   addChildDetail: 'Još nema telefon. Prijavu možeš dodati kasnije.',
   addPet: 'Dodaj ljubimca',
+  removedChildren: 'Uklonjena djeca',
   openInvites: 'Otvorene pozivnice',
   invite: {
     title: 'Pozovi člana',
@@ -167,6 +168,9 @@ export const members: Translation<typeof english> = {
   },
   deleteChild: {
     title: 'Izbriši dječiji račun',
+    recordsTitle: 'Izbriši sačuvane podatke',
+    records: '{{name}} više nije u porodici. Ako ima svoj račun, on ostaje.',
+    recordsDone: '{{name}}: podaci su izbrisani',
     profileTitle: 'Izbriši profil i podatke',
     access: '{{name}} odmah gubi pristup i više se ne može prijaviti.',
     profile: '{{name}} odmah prestaje biti član porodice.',

@@ -42,6 +42,7 @@ export const members: Translation<typeof english> = {
   addChild: 'Kind hinzufügen',
   addChildDetail: 'Noch ohne Handy. Ein Zugang geht auch später.',
   addPet: 'Haustier hinzufügen',
+  removedChildren: 'Entfernte Kinder',
   openInvites: 'Offene Einladungen',
   invite: {
     title: 'Mitglied einladen',
@@ -96,8 +97,8 @@ export const members: Translation<typeof english> = {
   permissionDetails: {
     chat_enabled: 'Liest und schreibt im Familienchat',
     school_visible: 'Sieht Stundenplan und Noten',
-    health_visible: 'Sieht eigene Einträge und hakt Dosen ab',
-    family_health: 'Sieht alle Einträge und hakt Dosen ab',
+    health_visible: 'Sieht eigene Einträge und hakt Einnahmen ab',
+    family_health: 'Sieht alle Einträge und hakt Einnahmen ab',
     safety_enabled: 'Eltern können den Standort anfragen. Ausschalten löscht ihn.',
   },
   login: 'Zugang',
@@ -171,6 +172,9 @@ export const members: Translation<typeof english> = {
   },
   deleteChild: {
     title: 'Kinderkonto löschen',
+    recordsTitle: 'Gespeicherte Daten löschen',
+    records: '{{name}} gehört nicht mehr zur Familie. Ein eigenes Konto bleibt bestehen.',
+    recordsDone: 'Die Daten von {{name}} sind gelöscht',
     profileTitle: 'Profil und Daten löschen',
     access: '{{name}} wird sofort abgemeldet und kann sich nicht mehr anmelden.',
     profile: '{{name}} wird sofort aus der Familie entfernt.',

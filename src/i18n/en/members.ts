@@ -39,6 +39,7 @@ export const members = {
   addChild: 'Add a child',
   addChildDetail: 'Too young for a phone. You can add a login later.',
   addPet: 'Add a pet',
+  removedChildren: 'Removed children',
   openInvites: 'Open invites',
   invite: {
     title: 'Invite a member',
@@ -164,6 +165,9 @@ export const members = {
   },
   deleteChild: {
     title: 'Delete child’s account',
+    recordsTitle: 'Erase stored records',
+    records: '{{name}} is no longer in the family. If they have a login, they keep it.',
+    recordsDone: 'The records for {{name}} are erased',
     profileTitle: 'Delete profile and data',
     access: '{{name}} is signed out at once, and can’t sign in again.',
     profile: '{{name}} is removed from the family at once.',

@@ -8,7 +8,7 @@ export const members: Translation<typeof english> = {
   countOfLimit: '{{number}} de {{maxCount}} miembros',
   you: 'Tú',
   owner: 'Titular',
-  noLogin: 'Sin acceso',
+  noLogin: 'Sin cuenta',
   born: 'Nació en {{year}}',
   groups: {
     adults: 'Adultos',
@@ -32,7 +32,7 @@ export const members: Translation<typeof english> = {
     child: 'Sus tareas, rutinas y premios. Sus padres deciden el resto.',
     service_worker: 'Cuida o limpia. Solo ve lo asignado o compartido.',
     observer: 'Lee el calendario y las listas compartidas.',
-    pet: 'Sin acceso. Puede tener tareas, eventos y registros de salud.',
+    pet: 'Sin cuenta. Puede tener tareas, eventos y registros de salud.',
   },
   emptyTitle: 'De momento solo estás tú',
   emptyMessage: 'Invita a tu pareja, a tus hijos o a quien los cuida.',
@@ -42,6 +42,7 @@ export const members: Translation<typeof english> = {
   addChild: 'Añadir a un menor',
   addChildDetail: 'Aún sin teléfono. Puedes darle acceso más tarde.',
   addPet: 'Añadir una mascota',
+  removedChildren: 'Menores que salieron de la familia',
   openInvites: 'Invitaciones abiertas',
   invite: {
     title: 'Invitar a alguien',
@@ -167,6 +168,9 @@ export const members: Translation<typeof english> = {
   },
   deleteChild: {
     title: 'Eliminar cuenta del menor',
+    recordsTitle: 'Borrar los datos guardados',
+    records: '{{name}} ya no está en la familia. Si tiene una cuenta, la conserva.',
+    recordsDone: 'Se han borrado los datos de {{name}}',
     profileTitle: 'Eliminar perfil y datos',
     access: 'Se cierra la sesión de {{name}} al instante y no podrá volver a entrar.',
     profile: 'Se quita a {{name}} de la familia al instante.',

@@ -38,6 +38,7 @@ class MemberSerializer(RecordSerializer):
             "user_id",
             "role",
             "status",
+            "is_deleted",
             "display_name",
             "color",
             "emoji",
@@ -46,7 +47,7 @@ class MemberSerializer(RecordSerializer):
             "points_balance",
             "created_at",
         ]
-        read_only_fields = ["status"]
+        read_only_fields = ["status", "is_deleted"]
         extra_kwargs = {
             "color": {"required": False},
             "emoji": {"required": False, "validators": [validate_emoji]},

@@ -13,7 +13,7 @@ from porchlight.families.selectors import get_active_members
 from porchlight.members.models import ChildDeletionRequest
 from porchlight.members.selectors import get_memberships, has_child_membership
 from porchlight.members.services.accounts import lock_user
-from porchlight.members.services.members import end_membership, require_active_child
+from porchlight.members.services.members import end_membership, require_child
 from porchlight.members.services.purge import purge_member
 from porchlight.sync.writes import FamilyWrite, lock_family
 
@@ -39,16 +39,24 @@ def delete_family(*, write: FamilyWrite, actor: Member) -> Family:
 
 
 def delete_child_account(member: Member, *, write: FamilyWrite, actor: Member) -> None:
-    """A child without a login has no account for the purge job to find, and is purged at once."""
+    """Without an account for the purge job to find, the member is purged at once.
+
+    A removed child keeps their account, which may have joined another family since.
+    """
     require_parent(actor)
-    require_active_child(member)
-    end_membership(member, write=write)
-    if member.user is None:
+    require_child(member)
+    if member.is_deleted:
+        return
+    account = member.user if member.is_active else None
+    if member.is_active:
+        end_membership(member, write=write)
+    if account is None:
         purge_member(member, write=write)
         return
     assert actor.user_id is not None
-    deactivate_user(member.user)
-    ChildDeletionRequest.objects.create(child=member.user, parent_id=actor.user_id)
+    write.update_record(member, is_deleted=True)
+    deactivate_user(account)
+    ChildDeletionRequest.objects.create(child=account, parent_id=actor.user_id)
 
 
 @transaction.atomic

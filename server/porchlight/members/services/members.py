@@ -10,6 +10,7 @@ from porchlight.families.roles import PERMISSION_NAMES, get_default_permissions,
 from porchlight.families.selectors import get_active_members, get_parents
 from porchlight.families.tiers import require_capacity
 from porchlight.members.services.purge import purge_personal_records
+from porchlight.notifications.selectors import get_notifications_with_copied_titles
 from porchlight.sync.writes import FamilyWrite
 
 DEFAULT_EMOJIS = ["🦉", "🐻", "🦊", "🦖", "🌻", "🐼", "🐙", "🦋", "🐝", "🐬"]
@@ -36,8 +37,7 @@ def require_active(member: Member) -> None:
         )
 
 
-def require_active_child(member: Member) -> None:
-    require_active(member)
+def require_child(member: Member) -> None:
     if member.role != Role.CHILD:
         raise ForbiddenError(code="child_only", message=_("This only works for a child."))
 
@@ -113,6 +113,7 @@ def change_role(member: Member, *, write: FamilyWrite, actor: Member, role: str)
             message=_("An account without an email address stays a child’s account."),
         )
     write.update_record(member, role=role, **get_default_permissions(role))
+    write.delete_records(get_notifications_with_copied_titles(member))
     write.record_access_change(member)
 
 
@@ -157,7 +158,8 @@ def leave_family(write: FamilyWrite, actor: Member) -> Member:
 def reset_child_password(member: Member, *, actor: Member, password: str) -> User:
     """Changes no family record, so it runs, with its slow hash, outside the family lock."""
     require_parent(actor)
-    require_active_child(member)
+    require_active(member)
+    require_child(member)
     if member.user is None or not member.user.is_username_account:
         raise ConflictError(
             code="username_account_only",

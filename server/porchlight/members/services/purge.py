@@ -42,6 +42,7 @@ def purge_member(member: Member, *, write: FamilyWrite) -> None:
     write.update_record(
         member,
         user=None,
+        is_deleted=True,
         display_name=display_name,
         emoji=FORMER_MEMBER_EMOJI,
         birth_year=None,

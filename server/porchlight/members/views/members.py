@@ -58,5 +58,5 @@ class MemberViewSet(WritableCollectionViewSet):
         serializer_class=ConfirmDeletionSerializer,
     )
     def delete_account(self, request: Request, **kwargs: Any) -> Response:
-        """Remove a child, and erase the child's account and personal records."""
+        """Erase a child's personal records and, unless already removed, the child's account."""
         return self.run_action(deletion.delete_child_account)
