@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useRef } from 'react';
 import { type FieldValues, type Path, useFormState, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -32,9 +32,15 @@ interface EditorScreenProps<Values extends FieldValues> {
   form: UseFormReturn<Values>;
   /** Return false to stay open. A rejection is shown in the form. */
   onSave(values: Values): unknown;
-  /** Adds a delete button. Return false to stay open. */
-  deleteAction?: { label: string; onDelete(): unknown };
-  /** Replaces the default of going back after a save or delete. */
+  /** Adds a delete button. */
+  deleteAction?: {
+    label: string;
+    /** Return false to stay open. */
+    onDelete(): unknown;
+    /** For an editor that is opened from its record's own screen, which a delete must close too. */
+    closesRecordScreen?: boolean;
+  };
+  /** Replaces the default of going back after a save. */
   onFinished?(): void;
   /** Runs when the user confirms that their changes may be discarded. */
   onDiscard?(): void;
@@ -58,11 +64,11 @@ export function EditorScreen<Values extends FieldValues>(props: EditorScreenProp
     navigation.dispatch(data.action);
   });
 
-  async function finishEditing(action: () => unknown): Promise<void> {
+  async function finishEditing(action: () => unknown, closeEditor: () => void): Promise<void> {
     if (phase.current === 'finishing') return;
     phase.current = 'finishing';
     try {
-      if ((await action()) !== false) return (props.onFinished ?? navigation.goBack)();
+      if ((await action()) !== false) return closeEditor();
     } catch (error) {
       showFormError(form, error);
     }
@@ -70,7 +76,12 @@ export function EditorScreen<Values extends FieldValues>(props: EditorScreenProp
   }
 
   function handleSave(): void {
-    void form.handleSubmit((values) => finishEditing(() => props.onSave(values)))();
+    const closeEditor = props.onFinished ?? navigation.goBack;
+    void form.handleSubmit((values) => finishEditing(() => props.onSave(values), closeEditor))();
+  }
+
+  function closeAfterDelete(): void {
+    navigation.dispatch(StackActions.pop(deleteAction?.closesRecordScreen ? 2 : 1));
   }
 
   return (
@@ -96,7 +107,7 @@ export function EditorScreen<Values extends FieldValues>(props: EditorScreenProp
           color="error"
           icon="trash-outline"
           label={deleteAction.label}
-          onPress={() => finishEditing(deleteAction.onDelete)}
+          onPress={() => finishEditing(deleteAction.onDelete, closeAfterDelete)}
         />
       )}
     </Screen>

@@ -1,6 +1,5 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Disclaimer } from './Disclaimer';
@@ -45,12 +44,10 @@ export function HealthItemEditorScreen({ route: { params } }: ScreenProps<'Healt
 function ItemEditor(props: { item?: HealthItem; memberId: string; type: HealthItemType }) {
   const { item, memberId, type } = props;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { today, timeZone } = useFamilyClock();
   const member = useRecord('members', memberId);
   const form = useZodForm(itemSchema, item ? getItemValues(item) : getNewItemValues(type, today));
   const { control } = form;
-  const isDeleted = useRef(false);
   const hasTimes = type === 'medication' || type === 'appointment';
 
   function saveItem(values: ItemValues): void {
@@ -68,19 +65,18 @@ function ItemEditor(props: { item?: HealthItem; memberId: string; type: HealthIt
     }
   }
 
-  function deleteItem(deletedItem: HealthItem): void {
-    deleteHealthItem(deletedItem);
-    isDeleted.current = true;
-  }
-
   return (
     <EditorScreen
       title={t(item ? `health.${type}.name` : `health.${type}.add`)}
       form={form}
       onSave={saveItem}
-      deleteAction={item && { label: t('common.delete'), onDelete: () => deleteItem(item) }}
-      // A delete also closes the item's own screen, which lies under the editor.
-      onFinished={() => navigation.dispatch(StackActions.pop(isDeleted.current ? 2 : 1))}
+      deleteAction={
+        item && {
+          label: t('common.delete'),
+          onDelete: () => deleteHealthItem(item),
+          closesRecordScreen: true,
+        }
+      }
     >
       <Disclaimer />
       <Card>

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
@@ -57,7 +57,6 @@ function ListEditor({ list, isNew }: { list: List; isNew: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const form = useZodForm(schema, list);
-  const isDeleted = useRef(false);
   const is_family_visible = useWatch({ control: form.control, name: 'is_family_visible' });
   const optionalMembers = useActiveMembers().filter(
     (member) =>
@@ -71,14 +70,8 @@ function ListEditor({ list, isNew }: { list: List; isNew: boolean }) {
     else updateRecord('lists', list, values, options);
   }
 
-  function handleDelete(): void {
-    isDeleted.current = true;
-    deleteList(list);
-  }
-
-  function handleFinished(): void {
-    if (isNew) navigation.dispatch(StackActions.replace('List', { listId: list.id }));
-    else navigation.dispatch(StackActions.pop(isDeleted.current ? 2 : 1));
+  function openList(): void {
+    navigation.dispatch(StackActions.replace('List', { listId: list.id }));
   }
 
   return (
@@ -86,8 +79,16 @@ function ListEditor({ list, isNew }: { list: List; isNew: boolean }) {
       title={t(isNew ? 'lists.newList' : 'lists.editList')}
       form={form}
       onSave={handleSave}
-      onFinished={handleFinished}
-      deleteAction={isNew ? undefined : { label: t('lists.deleteList'), onDelete: handleDelete }}
+      onFinished={isNew ? openList : undefined}
+      deleteAction={
+        isNew
+          ? undefined
+          : {
+              label: t('lists.deleteList'),
+              onDelete: () => deleteList(list),
+              closesRecordScreen: true,
+            }
+      }
     >
       <Card>
         <TextField

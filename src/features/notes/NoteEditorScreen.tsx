@@ -1,6 +1,5 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -71,11 +70,9 @@ interface NoteEditorProps {
 
 function NoteEditor({ note, isNew, draft, onDraftChange }: NoteEditorProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const form = useZodForm(noteSchema, getFormValues(note));
   const { control } = form;
   const [restoredDraft] = useState(draft);
-  const isDeleted = useRef(false);
   const visibility = useWatch({ control, name: 'visibility' });
   const readers = useActiveMembers().filter(
     (member) => isHouseholdMember(member) && member.user_id && member.id !== note.author_id,
@@ -98,7 +95,6 @@ function NoteEditor({ note, isNew, draft, onDraftChange }: NoteEditorProps) {
   }
 
   function handleDelete(): void {
-    isDeleted.current = true;
     deleteNote(note);
     onDraftChange('');
   }
@@ -109,8 +105,11 @@ function NoteEditor({ note, isNew, draft, onDraftChange }: NoteEditorProps) {
       form={form}
       onSave={handleSave}
       onDiscard={() => onDraftChange('')}
-      onFinished={() => navigation.dispatch(StackActions.pop(isDeleted.current ? 2 : 1))}
-      deleteAction={isNew ? undefined : { label: t('notes.deleteNote'), onDelete: handleDelete }}
+      deleteAction={
+        isNew
+          ? undefined
+          : { label: t('notes.deleteNote'), onDelete: handleDelete, closesRecordScreen: true }
+      }
     >
       {restoredDraft !== '' && (
         <Notice icon="refresh-outline" color="notes" message={t('notes.draftRestored')} />

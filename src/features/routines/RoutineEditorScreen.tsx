@@ -1,6 +1,5 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { Controller, useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -69,12 +68,10 @@ export function RoutineEditorScreen({ route }: ScreenProps<'RoutineEditor'>) {
 
 function RoutineEditor({ routine, isNew }: { routine: Routine; isNew: boolean }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const family = useFamily();
   const routineCount = useRecords('routines').length;
   const members = getEarningMembers(useActiveMembers());
   const form = useZodForm(routineSchema, getFormValues(routine));
-  const isDeleted = useRef(false);
 
   function applyTemplate(template: (typeof TEMPLATES)[number]): void {
     const values = { ...form.getValues(), ...getTemplateValues(template, t) };
@@ -89,19 +86,19 @@ function RoutineEditor({ routine, isNew }: { routine: Routine; isNew: boolean })
     return true;
   }
 
-  function handleDelete(): void {
-    isDeleted.current = true;
-    deleteRoutine(routine);
-  }
-
   return (
     <EditorScreen
       title={t(isNew ? 'routines.newRoutine' : 'routines.editRoutine')}
       form={form}
       onSave={handleSave}
-      onFinished={() => navigation.dispatch(StackActions.pop(isDeleted.current ? 2 : 1))}
       deleteAction={
-        isNew ? undefined : { label: t('routines.deleteRoutine'), onDelete: handleDelete }
+        isNew
+          ? undefined
+          : {
+              label: t('routines.deleteRoutine'),
+              onDelete: () => deleteRoutine(routine),
+              closesRecordScreen: true,
+            }
       }
     >
       <Card>

@@ -1,6 +1,5 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { type Control, Controller, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -46,7 +45,6 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
 
 function TaskEditor({ task, isNew }: { task: Task; isNew: boolean }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const timeZone = useFamily().time_zone;
   const member = useCurrentMember();
   const members = useActiveMembers();
@@ -54,7 +52,6 @@ function TaskEditor({ task, isNew }: { task: Task; isNew: boolean }) {
   const pets = members.filter(({ role }) => role === 'pet');
   const form = useZodForm(taskSchema, getFormValues(task, timeZone));
   const { control } = form;
-  const isDeleted = useRef(false);
   const isOpen = task.status === 'open';
   const assignee = useRecord('members', useWatch({ control, name: 'assignee_id' }));
   const pointsHint =
@@ -72,18 +69,20 @@ function TaskEditor({ task, isNew }: { task: Task; isNew: boolean }) {
     else updateRecord('tasks', task, fields, { label: fields.title });
   }
 
-  function handleDelete(): void {
-    isDeleted.current = true;
-    deleteTask(task);
-  }
-
   return (
     <EditorScreen
       title={t(isNew ? 'tasks.newTask' : 'tasks.editTask')}
       form={form}
       onSave={handleSave}
-      onFinished={() => navigation.dispatch(StackActions.pop(isDeleted.current ? 2 : 1))}
-      deleteAction={isNew ? undefined : { label: t('tasks.deleteTask'), onDelete: handleDelete }}
+      deleteAction={
+        isNew
+          ? undefined
+          : {
+              label: t('tasks.deleteTask'),
+              onDelete: () => deleteTask(task),
+              closesRecordScreen: true,
+            }
+      }
     >
       <Card>
         <TextField
