@@ -2138,6 +2138,51 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/v1/families/{family_id}/lists/{id}/delete-suggestions:
+    post:
+      operationId: families_lists_delete_suggestions_create
+      description: Shopping lists and household checklists.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: family_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - families
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeleteSuggestionsRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        default:
+          description: A refusal
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/v1/families/{family_id}/lists/{id}/reset:
     post:
       operationId: families_lists_reset_create
@@ -6232,6 +6277,17 @@ components:
       required:
       - occurrence_date
       - scope
+    DeleteSuggestionsRequest:
+      type: object
+      properties:
+        suggestion_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+      required:
+      - suggestion_ids
     DeviceRequest:
       type: object
       properties:

@@ -11,6 +11,7 @@ interface ChipProps {
   label: string;
   accessibilityLabel?: string;
   onPress(): void;
+  onLongPress?(): void;
   emoji?: string;
   icon?: IconName;
   /** Leave undefined for a chip that is a plain button. */
@@ -24,6 +25,7 @@ export function Chip({
   label,
   accessibilityLabel = label,
   onPress,
+  onLongPress,
   emoji,
   icon,
   isSelected,
@@ -43,6 +45,7 @@ export function Chip({
       disabled={isDisabled}
       hitSlop={4}
       onPress={() => onPress()}
+      onLongPress={onLongPress}
       style={[styles.chip, isSelected && [styles.selected, selectedStyle]]}
     >
       {!!emoji && <Emoji size={15}>{emoji}</Emoji>}

@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from porchlight.lists.models import ItemSuggestion, List, ListItem
-from porchlight.lists.selectors import get_visible_lists
+from porchlight.lists.selectors import MAX_CACHED_SUGGESTION_COUNT, get_visible_lists
 from porchlight.sync.serializers import MemberIdsField, RecordIdField, RecordSerializer
 
 MAX_CLEARED_ITEM_COUNT = 10_000
@@ -68,4 +68,10 @@ class UncheckSerializer(CheckSerializer):
 class ClearCheckedSerializer(serializers.Serializer):
     item_ids = serializers.ListField(
         child=serializers.UUIDField(), max_length=MAX_CLEARED_ITEM_COUNT
+    )
+
+
+class DeleteSuggestionsSerializer(serializers.Serializer):
+    suggestion_ids = serializers.ListField(
+        child=serializers.UUIDField(), max_length=MAX_CACHED_SUGGESTION_COUNT
     )

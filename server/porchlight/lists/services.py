@@ -9,6 +9,7 @@ from porchlight.families.models import AUTHOR_ROLES, HOUSEHOLD_ROLES, Member, Ro
 from porchlight.families.roles import require_parent_or_creator, require_role
 from porchlight.families.tiers import require_capacity
 from porchlight.lists.models import ItemSuggestion, List, ListItem, ListKind
+from porchlight.lists.selectors import get_visible_suggestions
 from porchlight.sync.writes import FamilyWrite
 
 CONTRIBUTOR_ROLES = (*HOUSEHOLD_ROLES, Role.SERVICE_WORKER)
@@ -74,6 +75,14 @@ def update_suggestion(item: ListItem, *, write: FamilyWrite, added_use_count: in
         write.update_record(suggestion, use_count=suggestion.use_count + added_use_count, **fields)
     else:
         write.create_record(ItemSuggestion, **identity, **fields)
+
+
+def delete_suggestions(
+    item_list: List, *, write: FamilyWrite, actor: Member, suggestion_ids: list[UUID]
+) -> None:
+    """Delete those of suggestion_ids that actor can see. A name has one record for each list."""
+    require_role(actor, *AUTHOR_ROLES)
+    write.delete_records(get_visible_suggestions(actor).filter(id__in=suggestion_ids))
 
 
 def check_item(item: ListItem, *, write: FamilyWrite, actor: Member, device_id: UUID) -> None:

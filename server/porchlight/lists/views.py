@@ -25,6 +25,15 @@ class ListViewSet(WritableCollectionViewSet):
     def clear_checked(self, request: Request, **kwargs: Any) -> Response:
         return self.run_action(services.clear_checked_items)
 
+    @action(
+        detail=True,
+        methods=["post"],
+        url_path="delete-suggestions",
+        serializer_class=serializers.DeleteSuggestionsSerializer,
+    )
+    def delete_suggestions(self, request: Request, **kwargs: Any) -> Response:
+        return self.run_action(services.delete_suggestions)
+
     @action(detail=True, methods=["post"], serializer_class=serializers.UncheckSerializer)
     def reset(self, request: Request, **kwargs: Any) -> Response:
         return self.run_action(services.reset_list)

@@ -142,6 +142,36 @@ def test_suggestions_outlive_only_a_family_visible_list(
     assert get_suggested_names(child_client) == expected
 
 
+def delete_suggestions(client, list_id, suggestion_ids):
+    body = {"suggestion_ids": list(suggestion_ids)}
+    return client.post(f"lists/{list_id}/delete-suggestions", body)
+
+
+def test_deleted_suggestion_leaves_every_phone(parent_client, child_client, list_id, item_id):
+    suggestion_ids = list(child_client.pull_records("item-suggestions"))
+    parent_client.create_record("list-items", list_id=list_id, name="Eggs")
+
+    delete_suggestions(parent_client, list_id, suggestion_ids)
+
+    assert get_suggested_names(child_client) == ["Eggs"]
+
+
+def test_child_cannot_delete_a_suggestion(child_client, list_id, item_id):
+    suggestion_ids = child_client.pull_records("item-suggestions")
+
+    assert delete_suggestions(child_client, list_id, suggestion_ids).status_code == 403
+
+
+def test_hidden_suggestion_is_not_deleted(demo, parent_client, list_id, item_id):
+    parent_client.patch(f"lists/{list_id}", {"is_family_visible": False})
+    adult_client = FamilyClient(demo.adult)
+    own_list_id = adult_client.create_record("lists", title="Own", kind="shopping")
+
+    delete_suggestions(adult_client, own_list_id, parent_client.pull_records("item-suggestions"))
+
+    assert get_suggested_names(parent_client) == ["Milk"]
+
+
 def test_free_family_is_refused_a_fourth_list(demo, parent_client):
     update_family(demo.family, tier=Tier.FREE)
     for title in "ABC":

@@ -2,16 +2,18 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { addItems } from './mutations';
+import { SuggestionChips } from './SuggestionChips';
+import { addItems, deleteSuggestion } from './mutations';
+import { canEditItems } from './permissions';
 import { type ParsedItem, parseQuickEntry } from './quickEntry';
 import { findSuggestions, indexSuggestions } from './selectors';
 import { type List, type ListItem, MAX_QUANTITY_LENGTH } from './types';
 
-import { Chip, ChipScroller, IconButton, Notice, TextInput } from '@/components';
+import { IconButton, Notice, TextInput } from '@/components';
 import { foldText } from '@/lib/text';
 import { MAX_TITLE_LENGTH } from '@/lib/validation';
 import { useDraft } from '@/store/drafts';
-import { useRecords, useTable } from '@/store/records';
+import { useCurrentMember, useRecords, useTable } from '@/store/records';
 import { createStyles, spacing } from '@/theme';
 
 const MAX_PASTED_ITEM_COUNT = 200;
@@ -25,12 +27,14 @@ export function ItemComposer({ list, items }: { list: List; items: readonly List
 
   const suggestionRecords = useRecords('item-suggestions');
   const lists = useTable('lists');
-  const suggestionIndex = useMemo(() => {
+  const canEdit = canEditItems(useCurrentMember());
+  const usableRecords = useMemo(() => {
     // A restricted list's items, such as presents, are suggested on no other list.
     const isUsable = (listId: string | null) =>
       listId === null || listId === list.id || lists.get(listId)?.is_family_visible;
-    return indexSuggestions(suggestionRecords.filter(({ list_id }) => isUsable(list_id)));
+    return suggestionRecords.filter(({ list_id }) => isUsable(list_id));
   }, [suggestionRecords, lists, list.id]);
+  const suggestionIndex = useMemo(() => indexSuggestions(usableRecords), [usableRecords]);
   const listedNames = useMemo(() => new Set(items.map(({ name }) => foldText(name))), [items]);
   const typedItems = parseQuickEntry(text, { hasQuantities: isShopping });
   const [typedItem = { name: '', quantity: '' }] = typedItems;
@@ -52,6 +56,11 @@ export function ItemComposer({ list, items }: { list: List; items: readonly List
     setText('');
   }
 
+  function handleDeleteSuggestion(name: string): void {
+    const records = usableRecords.filter((record) => foldText(record.name) === foldText(name));
+    deleteSuggestion(list, name, records);
+  }
+
   function handleChangeText(newText: string): void {
     setText(newText);
     setErrorMessage('');
@@ -64,17 +73,11 @@ export function ItemComposer({ list, items }: { list: List; items: readonly List
       <View style={styles.above}>
         {errorMessage !== '' && <Notice color="error" message={errorMessage} />}
         {suggestions.length > 0 && (
-          <ChipScroller>
-            {suggestions.map(({ id, name }) => (
-              <Chip
-                key={id}
-                icon="add"
-                label={name}
-                accessibilityLabel={t('lists.addNamed', { name })}
-                onPress={() => submitItems([{ name, quantity: typedItem.quantity }])}
-              />
-            ))}
-          </ChipScroller>
+          <SuggestionChips
+            suggestions={suggestions}
+            onAdd={(name) => submitItems([{ name, quantity: typedItem.quantity }])}
+            onDelete={canEdit ? handleDeleteSuggestion : undefined}
+          />
         )}
       </View>
       <View style={styles.bar}>

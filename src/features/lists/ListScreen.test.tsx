@@ -2,7 +2,7 @@ import { buildFamily, buildMember } from '@dev/testing/records';
 import { renderApp } from '@dev/testing/renderApp';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import type { List, ListItem } from './types';
+import type { ItemSuggestion, List, ListItem } from './types';
 
 import * as RowModule from '@/components/Row';
 import { navigationRef } from '@/lib/navigation';
@@ -22,8 +22,13 @@ function buildItem(name: string, fields: Partial<ListItem> = {}): ListItem {
   return { ...defaults, id: name, list_id: list.id, name, aisle: 'dairy', ...fields };
 }
 
-function renderList(items: ListItem[], member = buildMember()) {
-  const records = { lists: [list], 'list-items': items };
+function buildSuggestion(name: string, list_id: string | null = list.id): ItemSuggestion {
+  const fields = { aisle: 'dairy', use_count: 1, last_used_at: list.created_at } as const;
+  return { ...fields, id: `${list_id}/${name}`, list_id, name };
+}
+
+function renderList(items: ListItem[], member = buildMember(), suggestions: ItemSuggestion[] = []) {
+  const records = { lists: [list], 'list-items': items, 'item-suggestions': suggestions };
   return renderApp({ member, records, destination: { name: 'List', params: { listId: list.id } } });
 }
 
@@ -65,6 +70,29 @@ test('Undo withdraws "Clear checked" before it is sent', async () => {
 
   expect(screen.getByText('Milk')).toBeOnTheScreen();
   expect(replica.store.getState().unsentMutations).toEqual([]);
+});
+
+test('deleting a suggestion removes its name from every list’s records, and no other', async () => {
+  const suggestions = [
+    buildSuggestion('Mlik'),
+    buildSuggestion('Mlik', null),
+    buildSuggestion('Eggs'),
+  ];
+  await renderList([], buildMember(), suggestions);
+  await userEvent.press(screen.getByRole('button', { name: 'Edit suggestions' }));
+
+  await userEvent.press(screen.getByRole('button', { name: 'Stop suggesting “Mlik”' }));
+
+  expect(screen.getAllByRole('button', { name: /^Stop suggesting/ })).toEqual([
+    screen.getByRole('button', { name: 'Stop suggesting “Eggs”' }),
+  ]);
+});
+
+test('a child is offered suggestions, and cannot edit them', async () => {
+  await renderList([], buildMember({ role: 'child' }), [buildSuggestion('Eggs')]);
+
+  expect(screen.getByRole('button', { name: 'Add Eggs' })).toBeOnTheScreen();
+  expect(screen.queryByText('Edit suggestions')).toBeNull();
 });
 
 test('an observer can neither add nor check', async () => {

@@ -84,6 +84,19 @@ export function deleteList(list: List): void {
   deleteWithUndo('lists', list.id, list.title);
 }
 
+/** records are the suggestions of name, one for each list that it was on. */
+export function deleteSuggestion(list: List, name: string, records: ItemSuggestion[]): void {
+  enqueueMutation({
+    route: 'lists/{id}/delete-suggestions',
+    id: list.id,
+    body: { suggestion_ids: records.map(({ id }) => id) },
+    effects: records.map(({ id }) => deleteEffect('item-suggestions', id)),
+    label: i18n.t('lists.deleteSuggestion', { name }),
+    undoMessage: i18n.t('lists.suggestionDeleted', { name }),
+    ignoresNotFound: true,
+  });
+}
+
 export function clearCheckedItems(list: List, checkedItems: readonly ListItem[]): void {
   enqueueMutation({
     route: 'lists/{id}/clear-checked',
