@@ -1,4 +1,6 @@
 /** The development entry: the same app, with fakes for what the device or a store cannot give. */
+import './preview.css';
+
 import { registerRootComponent } from 'expo';
 import Constants, { ExecutionEnvironment } from 'expo-constants';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
