@@ -1,3 +1,4 @@
+import { Linking } from 'react-native';
 import { create } from 'zustand';
 
 import { i18n } from '@/i18n';
@@ -37,4 +38,10 @@ export function confirmDiscard(): Promise<boolean> {
     cancelLabel: i18n.t('common.keepEditing'),
     isDestructive: true,
   });
+}
+
+/** Explains a denied permission, and opens the phone's settings on request. */
+export async function offerSettings(title: string, message: string): Promise<void> {
+  const confirmLabel = i18n.t('common.openSettings');
+  if (await askConfirmation({ title, message, confirmLabel })) await Linking.openSettings();
 }

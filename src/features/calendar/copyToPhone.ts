@@ -1,11 +1,9 @@
-import { Linking } from 'react-native';
-
 import { buildDeviceEvents } from './deviceEvents';
 import type { CalendarEvent } from './types';
 
 import { i18n } from '@/i18n';
 import { getServices } from '@/platform/services';
-import { askConfirmation } from '@/store/confirmation';
+import { offerSettings } from '@/store/confirmation';
 import { showToast } from '@/store/toast';
 
 /** Copies event from its occurrence on date, and tells the user how it went. It never rejects. */
@@ -16,18 +14,13 @@ export async function copyToPhone(event: CalendarEvent, date: string): Promise<v
     const result = await deviceCalendar.addEvents(events);
     if (result === 'added') showToast(i18n.t(`calendar.copy.${isLimited ? 'oneYear' : 'done'}`));
     else if (result === 'noCalendar') showToast(i18n.t('calendar.copy.noCalendar'));
-    else await offerSettings();
+    else
+      await offerSettings(
+        i18n.t('calendar.copy.deniedTitle'),
+        i18n.t('calendar.copy.deniedMessage'),
+      );
   } catch (error) {
     crashReporter.reportError(error);
     showToast(i18n.t('calendar.copy.failed'));
   }
-}
-
-async function offerSettings(): Promise<void> {
-  const opensSettings = await askConfirmation({
-    title: i18n.t('calendar.copy.deniedTitle'),
-    message: i18n.t('calendar.copy.deniedMessage'),
-    confirmLabel: i18n.t('common.openSettings'),
-  });
-  if (opensSettings) await Linking.openSettings();
 }

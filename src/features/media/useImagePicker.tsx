@@ -1,14 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { IconTile, type Option, OptionSheet } from '@/components';
 import { getMediaFileName } from '@/lib/api/media';
 import type { Upload } from '@/lib/sync/mutation';
 import type { ImageSource, PickedImage } from '@/platform/interfaces/images';
 import { getServices } from '@/platform/services';
-import { askConfirmation } from '@/store/confirmation';
+import { offerSettings } from '@/store/confirmation';
 import { useReplica } from '@/store/records';
 import { showToast } from '@/store/toast';
 
@@ -34,19 +33,12 @@ export function useImagePicker(onPicked: (upload: Upload) => void): {
     images.takeInterruptedPick().then(setInterruptedPick, crashReporter.reportError);
   }
 
-  async function offerSettings(): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      title: t('media.cameraDeniedTitle'),
-      message: t('media.cameraDeniedMessage'),
-      confirmLabel: t('common.openSettings'),
-    });
-    if (isConfirmed) await Linking.openSettings();
-  }
-
   async function addImage(choice: ImageSource | PickedImage): Promise<void> {
     const image = typeof choice === 'string' ? await images.pickImage(choice) : choice;
     if (image === 'cancelled') return;
-    if (image === 'denied') return offerSettings();
+    if (image === 'denied') {
+      return offerSettings(t('media.cameraDeniedTitle'), t('media.cameraDeniedMessage'));
+    }
     const key = randomUUID();
     const uri = await images.saveFile(getMediaFileName(familyId, key), image);
     onPickedRef.current({ key, uri });

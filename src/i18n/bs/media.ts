@@ -6,7 +6,7 @@ export const media: Translation<typeof english> = {
   takePhoto: 'Snimi fotografiju',
   chooseFromLibrary: 'Odaberi iz galerije',
   useLastPhoto: 'Koristi fotografiju od maloprije',
-  cameraDeniedTitle: 'Kamera je isključena',
+  cameraDeniedTitle: 'Pristup kameri je isključen',
   cameraDeniedMessage:
     'U postavkama dozvoli Porchlightu pristup kameri ili odaberi fotografiju iz galerije.',
   pickFailed: 'Fotografija nije dodana. Pokušaj s drugom.',

@@ -6,7 +6,7 @@ export const media: Translation<typeof english> = {
   takePhoto: 'Foto aufnehmen',
   chooseFromLibrary: 'Aus Mediathek wählen',
   useLastPhoto: 'Das Foto von eben verwenden',
-  cameraDeniedTitle: 'Die Kamera ist ausgeschaltet',
+  cameraDeniedTitle: 'Kamerazugriff ist aus',
   cameraDeniedMessage:
     'Erlaube Porchlight die Kamera in den Einstellungen oder wähle ein Foto aus deiner Mediathek.',
   pickFailed: 'Das Foto ließ sich nicht hinzufügen. Versuch ein anderes.',

@@ -6,7 +6,7 @@ export const media: Translation<typeof english> = {
   takePhoto: 'Hacer una foto',
   chooseFromLibrary: 'Elegir de la galería',
   useLastPhoto: 'Usar la foto de hace un momento',
-  cameraDeniedTitle: 'La cámara está desactivada',
+  cameraDeniedTitle: 'El acceso a la cámara está desactivado',
   cameraDeniedMessage:
     'Permite que Porchlight use la cámara en Ajustes o elige una foto de tu galería.',
   pickFailed: 'No se pudo añadir esta foto. Prueba con otra.',
