@@ -19,7 +19,7 @@ export function ChildGreeting() {
   const reward = findNextReward(useRecords('rewards'), member);
   const greeting = t('home.childGreeting', { name: member.display_name });
   const detail = reward
-    ? t('home.moreForReward', { number: reward.cost - balance, name: reward.name })
+    ? t('rewards.moreFor', { count: reward.cost - balance, name: reward.name })
     : formatDate(now, 'long');
   return (
     <Touchable

@@ -8,7 +8,6 @@ export const home: Translation<typeof english> = {
   afternoon: 'Dobar dan, {{name}}',
   evening: 'Dobro veče, {{name}}',
   childGreeting: 'Zdravo, {{name}}!',
-  moreForReward: 'Još {{number}} za „{{name}}“',
   inbox: 'Otvori obavijesti',
   inboxUnread: 'Otvori obavijesti, nepročitanih: {{number}}',
   events: 'Događaji',

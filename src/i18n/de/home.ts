@@ -8,7 +8,6 @@ export const home: Translation<typeof english> = {
   afternoon: 'Guten Tag, {{name}}',
   evening: 'Guten Abend, {{name}}',
   childGreeting: 'Hallo, {{name}}!',
-  moreForReward: 'Noch {{number}} bis „{{name}}“',
   inbox: 'Mitteilungen öffnen',
   inboxUnread: 'Mitteilungen öffnen, {{number}} ungelesen',
   events: 'Termine',

@@ -5,7 +5,6 @@ export const home = {
   afternoon: 'Good afternoon, {{name}}',
   evening: 'Good evening, {{name}}',
   childGreeting: 'Hi, {{name}}!',
-  moreForReward: '{{number}} more for {{name}}',
   inbox: 'Open inbox',
   inboxUnread: 'Open inbox, {{number}} unread',
   events: 'Events',

@@ -8,7 +8,6 @@ export const home: Translation<typeof english> = {
   afternoon: 'Buenas tardes, {{name}}',
   evening: 'Buenas noches, {{name}}',
   childGreeting: '¡Hola, {{name}}!',
-  moreForReward: '{{number}} más para «{{name}}»',
   inbox: 'Abrir notificaciones',
   inboxUnread: 'Abrir notificaciones, {{number}} sin leer',
   events: 'Eventos',
