@@ -106,8 +106,8 @@ export function DoseRow({ dose, clock, hasMarkButton, isInHistory }: DoseRowProp
   );
 }
 
-/** An unrecorded dose with its member and Mark Taken, for a Card outside the Health screen. */
-export function NextDoseRow({ dose }: { dose: Dose }) {
+/** An unrecorded dose with its member, for a Card outside the Health screen. */
+export function NextDoseRow({ dose, hasMarkButton }: Pick<DoseRowProps, 'dose' | 'hasMarkButton'>) {
   const timeZone = useFamily().time_zone;
   const member = useRecord('members', dose.item.member_id);
   return (
@@ -120,7 +120,8 @@ export function NextDoseRow({ dose }: { dose: Dose }) {
         dose.item.details,
       )}
       leading={<IconTile name="medkit" color="health" />}
-      trailingControl={<MarkTakenButton dose={dose} />}
+      hasChevron={!hasMarkButton}
+      trailingControl={hasMarkButton && <MarkTakenButton dose={dose} />}
       onPress={() => openDose(dose)}
     />
   );

@@ -1,2 +1,2 @@
-export { NextDoseRow } from './DoseRow';
 export { useNextDose } from './hooks';
+export { NextDoseCard } from './NextDoseCard';

@@ -8,7 +8,6 @@ import {
   ApprovalsSection,
   BalancesSection,
   ListsSection,
-  NextDoseCard,
   NotificationsSection,
   RoutineCards,
   RoutinesSection,
@@ -18,6 +17,7 @@ import {
 import { useAgenda } from './useAgenda';
 
 import { EmptyState, IconButton, Screen } from '@/components';
+import { NextDoseCard } from '@/features/health/public';
 import { FamilySwitcher } from '@/features/members/public';
 import { useUnreadCount } from '@/features/notifications/public';
 import { ChildSafetyActions, PickupRequestsCard } from '@/features/safety/public';

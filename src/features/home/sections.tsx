@@ -7,7 +7,6 @@ import type { Agenda } from './useAgenda';
 
 import { Avatar, Card, Row, SectionHeader } from '@/components';
 import { OccurrenceRow } from '@/features/calendar/public';
-import { NextDoseRow, useNextDose } from '@/features/health/public';
 import { ListRow } from '@/features/lists/public';
 import { NotificationRow, selectUnreadNotifications } from '@/features/notifications/public';
 import { PointsBadge, RedemptionRow } from '@/features/rewards/public';
@@ -46,16 +45,6 @@ function Section<Item>({ title, items, maxCount = MAX_ROW_COUNT, ...props }: Sec
       />
       <Card>{items.slice(0, maxCount).map(props.renderRow)}</Card>
     </>
-  );
-}
-
-export function NextDoseCard() {
-  const dose = useNextDose();
-  if (!dose) return null;
-  return (
-    <Card>
-      <NextDoseRow dose={dose} />
-    </Card>
   );
 }
 
