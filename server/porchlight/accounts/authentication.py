@@ -1,21 +1,20 @@
 from typing import Any, cast
 
 from drf_spectacular.extensions import OpenApiAuthenticationExtension
-from oauth2_provider.models import AccessToken
 from rest_framework.authentication import BaseAuthentication
 from rest_framework.request import Request
 
 from porchlight.accounts.models import User
-from porchlight.accounts.tokens import find_valid_access_token
+from porchlight.accounts.tokens import find_token_user
 
 
 class BearerAuthentication(BaseAuthentication):
     """Unlike the toolkit's class, refuses inactive users and tokens outside the header."""
 
-    def authenticate(self, request: Request) -> tuple[User, AccessToken] | None:
+    def authenticate(self, request: Request) -> tuple[User, str] | None:
         scheme, _, token = request.headers.get("Authorization", "").partition(" ")
-        access_token = find_valid_access_token(token) if scheme.lower() == "bearer" else None
-        return (access_token.user, access_token) if access_token else None
+        user = find_token_user(token) if scheme.lower() == "bearer" else None
+        return (user, token) if user else None
 
     def authenticate_header(self, request: Request) -> str:
         return "Bearer"

@@ -14,7 +14,7 @@ from porchlight.families.models import Member
 from porchlight.families.roles import require_parent
 from porchlight.notifications.models import NotificationCategory
 from porchlight.notifications.services import send_push
-from porchlight.sync.broadcast import emit_to_members
+from porchlight.sync.broadcast import emit_to_sessions, get_session_ids
 from porchlight.sync.writes import FamilyWrite
 
 
@@ -46,7 +46,7 @@ def append_message(thread: Thread, *, write: FamilyWrite, **fields: Any) -> Mess
 
 def emit_new_message(message: Message) -> None:
     payload = {"family_id": message.family_id, "message": dict(MessageSerializer(message).data)}
-    emit_to_members("message:new", payload, get_recipients(message))
+    emit_to_sessions("message:new", payload, get_session_ids(get_recipients(message)))
 
 
 def delete_message(message: Message, *, write: FamilyWrite, actor: Member) -> None:

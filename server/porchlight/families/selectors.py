@@ -3,15 +3,19 @@ from uuid import UUID
 from django.db.models import QuerySet
 from django.utils.translation import gettext as _
 
+from porchlight.core.compiled_queries import CompiledRecordQuery, Parameter
 from porchlight.core.errors import ForbiddenError, NotFoundError
 from porchlight.families.models import PARENT_ROLES, Family, Member, MemberStatus
+
+MEMBERSHIPS = CompiledRecordQuery(
+    Member.objects.filter(user_id=Parameter("user_id"), family_id=Parameter("family_id")),
+    select_related="family",
+)
 
 
 def get_acting_member(*, user_id: UUID, family_id: UUID) -> Member:
     """Return the user's active membership, with its family loaded."""
-    memberships = list(
-        Member.objects.select_related("family").filter(user_id=user_id, family_id=family_id)
-    )
+    memberships = MEMBERSHIPS.fetch_records(user_id=user_id, family_id=family_id)
     if not memberships:
         raise NotFoundError()
     for member in memberships:

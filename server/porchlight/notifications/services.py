@@ -8,6 +8,7 @@ from django.db.models import Model, Q, QuerySet
 from django.utils import timezone
 
 from porchlight.accounts.models import User
+from porchlight.core.compiled_queries import CompiledQuery, IdListParameter
 from porchlight.families.models import Member
 from porchlight.notifications import selectors
 from porchlight.notifications.delivery import PushData
@@ -23,6 +24,10 @@ from porchlight.sync.writes import FamilyWrite
 
 # Turning one of these off stops its pushes, but its alerts still reach the inbox.
 ALWAYS_RECORDED_CATEGORIES = (NotificationCategory.HEALTH, NotificationCategory.SAFETY)
+
+REFERRING_NOTIFICATION_IDS = CompiledQuery(
+    Notification.objects.filter(ref_id__in=IdListParameter("record_ids")).values_list("id")
+)
 
 
 def send_notification(
@@ -145,7 +150,8 @@ def delete_unreadable_notifications(
 
 def apply_record_changes(write: FamilyWrite) -> None:
     changed_ids = set().union(*write.changed_ids.values())
-    delete_unreadable_notifications(write, Notification.objects.filter(ref_id__in=changed_ids))
+    if notification_ids := REFERRING_NOTIFICATION_IDS.fetch_column(record_ids=list(changed_ids)):
+        delete_unreadable_notifications(write, Notification.objects.filter(id__in=notification_ids))
 
 
 def apply_member_change(write: FamilyWrite, member: Member) -> None:

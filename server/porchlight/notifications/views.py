@@ -7,7 +7,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from porchlight.accounts.authentication import get_request_user
-from porchlight.accounts.tokens import get_live_sessions
+from porchlight.accounts.tokens import find_token_session
 from porchlight.core.errors import UnauthenticatedError
 from porchlight.notifications import collections, serializers, services
 from porchlight.sync.viewsets import CollectionViewSet, UpdateMixin, without_body
@@ -52,7 +52,7 @@ class DeviceView(APIView):
     def post(self, request: Request) -> Response:
         serializer = serializers.DeviceSerializer(data=request.data)
         serializer.is_valid(raise_exception=True)
-        session = get_live_sessions().filter(access_token=request.auth).first()
+        session = find_token_session(str(request.auth))
         if session is None:
             raise UnauthenticatedError()
         services.register_device(

@@ -1,5 +1,6 @@
 """Emits Socket.IO events from any process, through Redis."""
 
+from collections.abc import Iterable
 from functools import cache
 from typing import Any
 from uuid import UUID
@@ -28,13 +29,14 @@ def get_session_room(session_id: UUID) -> str:
     return f"session:{session_id}"
 
 
-def emit_to_members(event: str, payload: dict[str, Any], members: QuerySet[Member]) -> None:
-    """Emit to the members' live sessions. Call after commit.
-
-    Sockets outlive tokens and memberships, so recipients are resolved on every emit.
-    """
+def get_session_ids(members: QuerySet[Member]) -> QuerySet[Any, UUID]:
+    """Sockets outlive tokens and memberships, so evaluate this for every emit."""
     sessions = get_live_sessions().filter(user_id__in=members.values("user_id"))
-    rooms = [get_session_room(value) for value in sessions.values_list("token_family", flat=True)]
-    if rooms:
+    return sessions.values_list("token_family", flat=True)
+
+
+def emit_to_sessions(event: str, payload: dict[str, Any], session_ids: Iterable[UUID]) -> None:
+    """Call after commit."""
+    if rooms := [get_session_room(session_id) for session_id in session_ids]:
         json_payload = orjson.loads(orjson.dumps(payload, option=orjson.OPT_UTC_Z))
         get_publisher().emit(event, json_payload, room=rooms)

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from django.db.models import Model
 
+from porchlight.core.compiled_queries import CompiledQuery, Parameter
 from porchlight.families.models import Member
 from porchlight.families.selectors import get_acting_member
 from porchlight.sync.models import IdempotencyRecord
@@ -11,6 +12,12 @@ from porchlight.sync.writes import FamilyWrite, lock_family
 
 # Receives the open write and the acting member, and returns the record that it wrote.
 WriteOperation = Callable[[FamilyWrite, Member], Model]
+
+EARLIER_RESULTS = CompiledQuery(
+    IdempotencyRecord.objects.filter(
+        member_id=Parameter("member_id"), key=Parameter("key")
+    ).values_list("status_code", "object_id")
+)
 
 
 @dataclass(frozen=True)
@@ -31,8 +38,8 @@ def run_member_write(
         member.family = write.family
 
         if key:
-            for earlier in IdempotencyRecord.objects.filter(member=member, key=key):
-                return WriteResult(earlier.status_code, earlier.object_id)
+            for earlier_result in EARLIER_RESULTS.fetch_rows(member_id=member.id, key=key):
+                return WriteResult(*earlier_result)
 
         object_id = operation(write, member).pk
         if key:

@@ -12,6 +12,7 @@ from uuid import UUID
 from django.db import connection, transaction
 from django.utils import timezone
 
+from porchlight.core.compiled_queries import CompiledQuery, Parameter
 from porchlight.families.models import Member
 from porchlight.families.selectors import get_acting_member
 from porchlight.sync.models import Change
@@ -19,6 +20,12 @@ from porchlight.sync.registry import get_collections
 
 MAX_SNAPSHOT_AGE = timedelta(days=30)
 MAX_DELTA_SIZE = 2000
+
+NEWER_CHANGES = CompiledQuery(
+    Change.objects.filter(
+        family_id=Parameter("family_id"), revision__gt=Parameter("revision")
+    ).values_list("collection", "object_id")[: MAX_DELTA_SIZE + 1]
+)
 
 
 @dataclass(frozen=True)
@@ -74,8 +81,7 @@ def build_snapshot(member: Member) -> dict[str, Any]:
 
 def build_delta(member: Member, cursor: Cursor) -> dict[str, Any] | None:
     """Return None when more than MAX_DELTA_SIZE records changed."""
-    changes = Change.objects.filter(family_id=member.family_id, revision__gt=cursor.revision)
-    rows = list(changes.values_list("collection", "object_id")[: MAX_DELTA_SIZE + 1])
+    rows = NEWER_CHANGES.fetch_rows(family_id=member.family_id, revision=cursor.revision)
     if len(rows) > MAX_DELTA_SIZE:
         return None
 

@@ -5,11 +5,13 @@ from functools import cache, cached_property
 from typing import TYPE_CHECKING, Any
 
 from django.conf import settings
+from django.db import connection
 from django.db.models import Model, QuerySet
 from django.utils import timezone
 from django.utils.module_loading import import_string
 from rest_framework.serializers import ModelSerializer
 
+from porchlight.core.timestamp_loading import load_timestamps_natively
 from porchlight.families.models import Member
 
 if TYPE_CHECKING:
@@ -55,7 +57,8 @@ class Collection:
 
     def serialize_records(self, records: QuerySet[Any], member: Member) -> list[dict[str, Any]]:
         if self.is_flat:
-            return list(records.values(*self.field_names))
+            with connection.execute_wrapper(load_timestamps_natively):
+                return list(records.values(*self.field_names))
         return list(self.serializer_class(records, many=True, context={"member": member}).data)
 
 

@@ -9,7 +9,7 @@ import socketio
 from django.conf import settings
 from django.db import close_old_connections
 
-from porchlight.accounts.tokens import find_valid_access_token, get_live_sessions
+from porchlight.accounts.tokens import find_token_session, find_token_user, get_live_sessions
 from porchlight.core.errors import UnauthenticatedError
 from porchlight.families.models import Member
 from porchlight.families.selectors import get_acting_member
@@ -43,8 +43,8 @@ async def run_with_database(function: Callable[[], ResultT]) -> ResultT:
 
 def find_identity(auth: Any) -> SocketIdentity | None:
     token = auth.get("token") if isinstance(auth, dict) else None
-    access_token = find_valid_access_token(token) if isinstance(token, str) else None
-    session = access_token and get_live_sessions().filter(access_token=access_token).first()
+    is_valid = isinstance(token, str) and find_token_user(token)
+    session = find_token_session(str(token)) if is_valid else None
     return SocketIdentity(session.user_id, session.token_family) if session else None
 
 

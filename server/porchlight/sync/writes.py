@@ -7,14 +7,28 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from django.db import connection, models, transaction
-from django.db.models import Model, QuerySet
+from django.db.models import Model, Q, QuerySet
 
+from porchlight.core.compiled_queries import CompiledQuery, CompiledRecordQuery, Parameter
 from porchlight.families.models import Family, Member, MemberStatus
-from porchlight.sync.broadcast import emit_to_members
-from porchlight.sync.models import Change
+from porchlight.sync.broadcast import emit_to_sessions, get_session_ids
+from porchlight.sync.changes import store_changes
 from porchlight.sync.registry import find_collection, get_collections
 
 RecordT = TypeVar("RecordT", bound=Model)
+
+LOCKED_FAMILIES = CompiledRecordQuery(
+    Family.objects.select_for_update(no_key=True).filter(id=Parameter("family_id"))
+)
+# A member removed at this revision gets this last hint, and their pull then erases the family.
+RECIPIENT_SESSION_IDS = CompiledQuery(
+    get_session_ids(
+        Member.objects.filter(
+            Q(status=MemberStatus.ACTIVE) | Q(access_revision=Parameter("revision")),
+            family_id=Parameter("family_id"),
+        )
+    )
+)
 
 
 class FamilyWrite:
@@ -92,7 +106,10 @@ def lock_family(family_id: UUID) -> Iterator[FamilyWrite]:
         with connection.cursor() as cursor:
             # One slow family must not hold every thread. The timeout becomes a retryable 503.
             cursor.execute("SET LOCAL lock_timeout = '2s'")
-        write = FamilyWrite(Family.objects.select_for_update(no_key=True).get(id=family_id))
+        families = LOCKED_FAMILIES.fetch_records(family_id=family_id)
+        if not families:
+            raise Family.DoesNotExist(f"no family has family_id={family_id}")
+        write = FamilyWrite(families[0])
         yield write
         if write.changed_ids:
             publish_changes(write)
@@ -105,25 +122,10 @@ def publish_changes(write: FamilyWrite) -> None:
 
     family = write.family
     family.revision = write.revision
-    family.save(update_fields=["revision"])
-    Change.objects.bulk_create(
-        [
-            Change(family=family, collection=name, object_id=record_id, revision=write.revision)
-            for name, record_ids in write.changed_ids.items()
-            for record_id in record_ids
-        ],
-        update_conflicts=True,
-        unique_fields=["family", "collection", "object_id"],
-        update_fields=["revision", "changed_at"],
-        batch_size=2000,
-    )
+    store_changes(family, write.changed_ids)
+    transaction.on_commit(lambda: emit_family_changed(family.id, write.revision), robust=True)
 
-    # A member removed by this write gets this last hint, and their pull then erases the family.
-    recipients = Member.objects.filter(
-        models.Q(status=MemberStatus.ACTIVE) | models.Q(access_revision=write.revision),
-        family=family,
-    )
-    payload = {"family_id": family.id, "revision": write.revision}
-    transaction.on_commit(
-        lambda: emit_to_members("family:changed", payload, recipients), robust=True
-    )
+
+def emit_family_changed(family_id: UUID, revision: int) -> None:
+    session_ids = RECIPIENT_SESSION_IDS.fetch_column(family_id=family_id, revision=revision)
+    emit_to_sessions("family:changed", {"family_id": family_id, "revision": revision}, session_ids)
