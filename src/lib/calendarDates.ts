@@ -4,30 +4,59 @@ import { tzOffset } from '@date-fns/tz/tzOffset';
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 
-/** Hermes answers each Intl call through the system's formatter, which is slow. */
-const dayStartOffsets = new Map<string, number>();
+/** `HH:mm` by minute of the day. */
+const TIMES = Array.from({ length: DAY_MS / MINUTE_MS }, (_, minute) =>
+  new Date(minute * MINUTE_MS).toISOString().slice(11, 16),
+);
 
-/** The zone's offset in minutes at the start of the UTC day that is dayIndex days after 1970. */
+/** A month of the calendar formats the same few dates thousands of times. */
+const datesByDayIndex = new Map<number, string>();
+
+/** dayIndex counts days from 1970-01-01. */
+function formatDayIndex(dayIndex: number): string {
+  let date = datesByDayIndex.get(dayIndex);
+  if (date === undefined) {
+    date = new Date(dayIndex * DAY_MS).toISOString().slice(0, 10);
+    datesByDayIndex.set(dayIndex, date);
+  }
+  return date;
+}
+
+function formatWallTimestamp(timestamp: number): { date: string; time: string } {
+  const dayIndex = Math.floor(timestamp / DAY_MS);
+  const minute = Math.floor((timestamp - dayIndex * DAY_MS) / MINUTE_MS);
+  return { date: formatDayIndex(dayIndex), time: TIMES[minute]! };
+}
+
+/** Hermes answers each Intl call through the system's formatter, which is slow. */
+const dayStartOffsets: Record<string, Map<number, number>> = {};
+
+/** The zone's offset in minutes at the start of the UTC day dayIndex. */
 function getDayStartOffset(timeZone: string, dayIndex: number): number {
-  const key = `${timeZone}/${dayIndex}`;
-  const offset = dayStartOffsets.get(key) ?? tzOffset(timeZone, new Date(dayIndex * DAY_MS));
-  dayStartOffsets.set(key, offset);
+  const offsets = (dayStartOffsets[timeZone] ??= new Map());
+  let offset = offsets.get(dayIndex);
+  if (offset === undefined) {
+    offset = tzOffset(timeZone, new Date(dayIndex * DAY_MS));
+    offsets.set(dayIndex, offset);
+  }
   return offset;
 }
 
 function getOffsetMs(timeZone: string, timestamp: number): number {
-  const date = new Date(timestamp);
   const dayIndex = Math.floor(timestamp / DAY_MS);
   const dayStartOffset = getDayStartOffset(timeZone, dayIndex);
-  const hasTransition = dayStartOffset !== getDayStartOffset(timeZone, dayIndex + 1);
-  const offsetMinutes = hasTransition ? tzOffset(timeZone, date) : dayStartOffset;
+  if (dayStartOffset === getDayStartOffset(timeZone, dayIndex + 1))
+    return dayStartOffset * MINUTE_MS;
+
+  const date = new Date(timestamp);
+  const offsetMinutes = tzOffset(timeZone, date);
   // tzOffset returns NaN for a zone that is newer than the phone's system.
   return (Number.isNaN(offsetMinutes) ? -date.getTimezoneOffset() : offsetMinutes) * MINUTE_MS;
 }
 
 export function getWallClock(instant: Date, timeZone: string): { date: string; time: string } {
-  const text = new Date(instant.getTime() + getOffsetMs(timeZone, instant.getTime())).toISOString();
-  return { date: text.slice(0, 10), time: text.slice(11, 16) };
+  const timestamp = instant.getTime();
+  return formatWallTimestamp(timestamp + getOffsetMs(timeZone, timestamp));
 }
 
 /** A time that daylight saving skips moves forward, and one that it repeats is the first. */
@@ -42,7 +71,7 @@ export function getInstant(date: string, time: string, timeZone: string): Date {
 }
 
 export function addCalendarDays(date: string, dayCount: number): string {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  return formatDayIndex(Math.floor(Date.parse(date) / DAY_MS + dayCount));
 }
 
 export function countDaysBetween(startDate: string, endDate: string): number {
@@ -61,6 +90,5 @@ export function toLocalDate(date: string): Date {
 
 /** The calendar date and wall-clock time of instant in the phone's time zone. */
 export function getLocalWallClock(instant: Date): { date: string; time: string } {
-  const text = new Date(instant.getTime() - instant.getTimezoneOffset() * MINUTE_MS).toISOString();
-  return { date: text.slice(0, 10), time: text.slice(11, 16) };
+  return formatWallTimestamp(instant.getTime() - instant.getTimezoneOffset() * MINUTE_MS);
 }

@@ -37,14 +37,13 @@ export function getSpanInZone(event: CalendarEvent, date: string, timeZone: stri
     : getOccurrenceSpan(event, date);
 }
 
-const occurrencesByEvent = new WeakMap<CalendarEvent, Map<string, Occurrence>>();
-
-/** The result keeps its identity until the event changes, so that its row does not render. */
-export function getOccurrence(event: CalendarEvent, date: string, timeZone: string): Occurrence {
-  const cache = occurrencesByEvent.get(event) ?? new Map<string, Occurrence>();
-  const cacheKey = `${date}/${timeZone}`;
-  const occurrence = cache.get(cacheKey) ?? {
-    ...getSpanInZone(event, date, timeZone),
+function buildOccurrence(event: CalendarEvent, date: string, timeZone: string): Occurrence {
+  const { startDate, startTime, endDate, endTime } = getSpanInZone(event, date, timeZone);
+  return {
+    startDate,
+    startTime,
+    endDate,
+    endTime,
     key: `${event.id}/${date}`,
     recordId: event.id,
     event,
@@ -52,17 +51,42 @@ export function getOccurrence(event: CalendarEvent, date: string, timeZone: stri
     title: event.title,
     assigneeIds: event.assignee_ids,
   };
-  occurrencesByEvent.set(event, cache.set(cacheKey, occurrence));
+}
+
+/** By the viewer's time zone, the event, and the date. */
+const occurrenceCaches: Record<string, WeakMap<CalendarEvent, Map<string, Occurrence>>> = {};
+
+/** The result keeps its identity until the event changes, so that its row does not render. */
+export function getOccurrence(event: CalendarEvent, date: string, timeZone: string): Occurrence {
+  const cache = (occurrenceCaches[timeZone] ??= new WeakMap());
+  let occurrences = cache.get(event);
+  if (!occurrences) {
+    occurrences = new Map();
+    cache.set(event, occurrences);
+  }
+  let occurrence = occurrences.get(date);
+  if (!occurrence) {
+    occurrence = buildOccurrence(event, date, timeZone);
+    occurrences.set(date, occurrence);
+  }
   return occurrence;
 }
 
 /** Rules out most events by comparing strings, before any zone conversion. */
 export function mayOverlap(event: CalendarEvent, paddedRange: DateRange): boolean {
   const start = event.start_date ?? event.start_at ?? '';
-  const end = event.end_date ?? event.end_at ?? '';
+  if (start > paddedRange.toDate) return false;
   return (
-    start <= paddedRange.toDate && (event.recurrence !== 'none' || end >= paddedRange.fromDate)
+    event.recurrence !== 'none' || (event.end_date ?? event.end_at ?? '') >= paddedRange.fromDate
   );
+}
+
+/** The start dates of the occurrences that start or continue in range, in the event's own zone. */
+function getOverlappingDates(event: CalendarEvent, range: DateRange): string[] {
+  const { startDate, endDate } = getFirstSpan(event);
+  if (startDate === endDate) return getOccurrenceDates(event, range);
+  const fromDate = addCalendarDays(range.fromDate, -countDaysBetween(startDate, endDate));
+  return getOccurrenceDates(event, { fromDate, toDate: range.toDate });
 }
 
 /** Every occurrence of events that a viewer in timeZone sees on a date in range, unordered. */
@@ -72,28 +96,25 @@ export function expandOccurrences(
   timeZone: string,
 ): Occurrence[] {
   const paddedRange = padRange(range);
-  return events
-    .filter((event) => mayOverlap(event, paddedRange))
-    .flatMap((event) => {
-      const { startDate, endDate } = getFirstSpan(event);
-      const fromDate =
-        startDate === endDate
-          ? paddedRange.fromDate
-          : addCalendarDays(paddedRange.fromDate, -countDaysBetween(startDate, endDate));
-      const dates = getOccurrenceDates(event, { fromDate, toDate: paddedRange.toDate });
-      return dates.map((date) => getOccurrence(event, date, timeZone));
-    })
-    .filter((occurrence) => overlapsRange(occurrence, range));
+  const occurrences: Occurrence[] = [];
+  for (const event of events) {
+    if (!mayOverlap(event, paddedRange)) continue;
+    const ownRange = event.all_day || event.time_zone === timeZone ? range : paddedRange;
+    for (const date of getOverlappingDates(event, ownRange)) {
+      const occurrence = getOccurrence(event, date, timeZone);
+      if (overlapsRange(occurrence, range)) occurrences.push(occurrence);
+    }
+  }
+  return occurrences;
 }
 
 /** By start, with all-day occurrences first on their date. */
 export function compareOccurrences(first: Occurrence, second: Occurrence): number {
-  return (
-    compareStrings(first.startDate, second.startDate) ||
-    compareStrings(first.startTime ?? '', second.startTime ?? '') ||
-    compareStrings(first.title, second.title) ||
-    compareStrings(first.key, second.key)
-  );
+  if (first.startDate !== second.startDate) return first.startDate < second.startDate ? -1 : 1;
+  if (first.startTime !== second.startTime) {
+    return (first.startTime ?? '') < (second.startTime ?? '') ? -1 : 1;
+  }
+  return compareStrings(first.title, second.title) || compareStrings(first.key, second.key);
 }
 
 /** Lists an occurrence under each date in range that it covers. Dates without one are absent. */
@@ -106,9 +127,9 @@ export function groupByDate(
     const lastDate = getLastDate(occurrence);
     let date = occurrence.startDate > range.fromDate ? occurrence.startDate : range.fromDate;
     while (date <= range.toDate) {
-      const group = groups.get(date) ?? [];
-      group.push(occurrence);
-      groups.set(date, group);
+      const group = groups.get(date);
+      if (group) group.push(occurrence);
+      else groups.set(date, [occurrence]);
       if (date >= lastDate) break;
       date = addCalendarDays(date, 1);
     }

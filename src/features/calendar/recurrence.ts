@@ -112,7 +112,8 @@ export function convertToSpan(start: Date, end: Date, timeZone: string): Span {
 
 const firstSpans = new WeakMap<CalendarEvent, Span>();
 
-function readFirstSpan({ start_at, end_at, start_date, end_date, ...event }: CalendarEvent): Span {
+function readFirstSpan(event: CalendarEvent): Span {
+  const { start_at, end_at, start_date, end_date } = event;
   if (start_at && end_at) {
     return convertToSpan(new Date(start_at), new Date(end_at), event.time_zone);
   }
@@ -124,8 +125,11 @@ function readFirstSpan({ start_at, end_at, start_date, end_date, ...event }: Cal
 
 /** The first occurrence, in the event's own zone. Cached, because a zone conversion is slow. */
 export function getFirstSpan(event: CalendarEvent): Span {
-  const span = firstSpans.get(event) ?? readFirstSpan(event);
-  firstSpans.set(event, span);
+  let span = firstSpans.get(event);
+  if (!span) {
+    span = readFirstSpan(event);
+    firstSpans.set(event, span);
+  }
   return span;
 }
 
@@ -136,7 +140,7 @@ export function getOccurrenceSpan(event: CalendarEvent, date: string): Span {
     first.endDate === first.startDate
       ? date
       : addCalendarDays(date, countDaysBetween(first.startDate, first.endDate));
-  return { ...first, startDate: date, endDate };
+  return { startDate: date, startTime: first.startTime, endDate, endTime: first.endTime };
 }
 
 /** The instants of the occurrence that starts on date. Null for an all-day event. */
@@ -162,12 +166,15 @@ export function getOccurrenceDates(event: CalendarEvent, range: DateRange): stri
   if (event.recurrence === 'none') return firstDates;
 
   const lastDate = event.recurrence_end_date ?? range.toDate;
-  const laterDates = getRuleDates(event, firstDate, {
-    fromDate: range.fromDate > firstDate ? range.fromDate : addCalendarDays(firstDate, 1),
-    toDate: lastDate < range.toDate ? lastDate : range.toDate,
-  });
+  const fromDate = range.fromDate > firstDate ? range.fromDate : addCalendarDays(firstDate, 1);
+  const toDate = lastDate < range.toDate ? lastDate : range.toDate;
+  const dates =
+    fromDate > toDate
+      ? firstDates
+      : firstDates.concat(getRuleDates(event, firstDate, { fromDate, toDate }));
+  if (event.excluded_dates.length === 0) return dates;
   const excludedDates = new Set(event.excluded_dates);
-  return [...firstDates, ...laterDates].filter((date) => !excludedDates.has(date));
+  return dates.filter((date) => !excludedDates.has(date));
 }
 
 /** The first occurrence date on or after date, or else the last one before it. */

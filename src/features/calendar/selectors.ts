@@ -51,10 +51,9 @@ function getAppointmentOccurrences(
 
 /** The events and health appointments in range, in order. timeZone is the phone's. */
 export function getOccurrences(tables: Tables, range: DateRange, timeZone: string): Occurrence[] {
-  return [
-    ...expandOccurrences(getRecords(tables, 'events'), range, timeZone),
-    ...getAppointmentOccurrences(tables, range, timeZone),
-  ].sort(compareOccurrences);
+  return expandOccurrences(getRecords(tables, 'events'), range, timeZone)
+    .concat(getAppointmentOccurrences(tables, range, timeZone))
+    .sort(compareOccurrences);
 }
 
 export function getDayOccurrences(tables: Tables, date: string, timeZone: string): Occurrence[] {
@@ -73,10 +72,13 @@ export function getOccurrencesByDate(
   timeZone: string,
   member?: Member,
 ): Map<string, Occurrence[]> {
-  const occurrences = getOccurrences(tables, range, timeZone).filter(
-    ({ assigneeIds }) => !member || involvesMember(assigneeIds, member),
+  const occurrences = getOccurrences(tables, range, timeZone);
+  return groupByDate(
+    member
+      ? occurrences.filter(({ assigneeIds }) => involvesMember(assigneeIds, member))
+      : occurrences,
+    range,
   );
-  return groupByDate(occurrences, range);
 }
 
 /** The event that now stands for an occurrence: the exception that replaced it, if there is one. */
