@@ -7,9 +7,9 @@
  */
 import {
   countMinutesBetween,
-  findDose,
   getMedications,
   getScheduleTimes,
+  isRecorded,
   isScheduledOn,
 } from './doses';
 import type { HealthItem } from './types';
@@ -79,7 +79,7 @@ function planSeries(
     addCalendarDays(firstDate, index),
   ).filter((date) => item.weekdays.includes(getIsoWeekday(date)));
   const dueDates = dates.filter(
-    (date) => isScheduledOn(item, date) && !findDose(tables, item, { date, time })?.logs.length,
+    (date) => isScheduledOn(item, date) && !isRecorded(tables, item, { date, time }),
   );
   if (dueDates.length === 0) return [];
 

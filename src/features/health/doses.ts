@@ -20,19 +20,28 @@ export interface CurrentDose extends Dose {
 
 const logIndexes = new WeakMap<object, Map<string, DoseLog[]>>();
 
-/** Logs by `${item id}/${date}`, earliest first. Built once per version of the table. */
+/** Logs by scheduled_date. Built once per version of the table. */
 function getLogIndex(tables: Tables): ReadonlyMap<string, DoseLog[]> {
   const logs = getRecords(tables, 'dose-logs');
   let index = logIndexes.get(logs);
   if (!index) {
     index = new Map();
     for (const log of logs) {
-      const key = `${log.health_item_id}/${log.scheduled_date}`;
-      index.set(key, [...(index.get(key) ?? []), log].sort(compareLogs));
+      const dayLogs = index.get(log.scheduled_date);
+      if (dayLogs) dayLogs.push(log);
+      else index.set(log.scheduled_date, [log]);
     }
     logIndexes.set(logs, index);
   }
   return index;
+}
+
+function getDayLogs(tables: Tables, item: HealthItem, date: string): DoseLog[] {
+  return (
+    getLogIndex(tables)
+      .get(date)
+      ?.filter((log) => log.health_item_id === item.id) ?? []
+  );
 }
 
 export function compareLogs(first: DoseLog, second: DoseLog): number {
@@ -66,10 +75,11 @@ export function isScheduledOn(item: HealthItem, date: string): boolean {
 
 /** The day's scheduled doses, and any that were recorded outside the schedule, in time order. */
 export function getDosesOn(tables: Tables, item: HealthItem, date: string): Dose[] {
-  const dayLogs = getLogIndex(tables).get(`${item.id}/${date}`) ?? [];
+  const dayLogs = getDayLogs(tables, item, date);
   const getLogTime = (log: DoseLog) => log.scheduled_time.slice(0, 5);
   const buildDose = (time: string): Dose => {
-    return { item, date, time, logs: dayLogs.filter((log) => getLogTime(log) === time) };
+    const logs = dayLogs.filter((log) => getLogTime(log) === time).sort(compareLogs);
+    return { item, date, time, logs };
   };
   const scheduledTimes = isScheduledOn(item, date) ? getScheduleTimes(item) : [];
   const doses = scheduledTimes.map(buildDose);
@@ -96,6 +106,11 @@ export function findDose(
   return getDosesOn(tables, item, date).find(
     (dose) => dose.time === time || dose.logs.some((log) => log.scheduled_time.startsWith(time)),
   );
+}
+
+export function isRecorded(tables: Tables, item: HealthItem, dose: WallClock): boolean {
+  const hasDayLogs = getDayLogs(tables, item, dose.date).length > 0;
+  return hasDayLogs && Boolean(findDose(tables, item, dose)?.logs.length);
 }
 
 /** Today's doses of every medication, and those just across midnight, in time order. */
