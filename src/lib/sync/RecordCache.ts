@@ -20,7 +20,7 @@ interface Manifest {
 interface Shard {
   key: string;
   collection: CollectionName;
-  records: Map<string, AnyRecord>;
+  records: AnyRecord[];
   /** Approximate length of the serialized records. */
   length: number;
 }
@@ -55,14 +55,16 @@ export class RecordCache {
 
   findRecord({ collection, id }: RecordRef): AnyRecord | undefined {
     const shard = this.shardsById.get(id);
-    return shard?.collection === collection ? shard.records.get(id) : undefined;
+    return shard?.collection === collection
+      ? shard.records.find((record) => record.id === id)
+      : undefined;
   }
 
   buildTables(): Partial<Record<CollectionName, Map<string, AnyRecord>>> {
     const tables: ReturnType<RecordCache['buildTables']> = {};
     for (const shard of this.shards) {
       const table = (tables[shard.collection] ??= new Map());
-      shard.records.forEach((record, id) => table.set(id, record));
+      for (const record of shard.records) table.set(record.id, record);
     }
     return tables;
   }
@@ -74,16 +76,16 @@ export class RecordCache {
     for (const id of changes.removed_ids) {
       const shard = this.shardsById.get(id);
       if (!shard) continue;
-      shard.records.delete(id);
+      shard.records = shard.records.filter((record) => record.id !== id);
       this.shardsById.delete(id);
       this.dirtyShards.add(shard);
       changed.push({ collection: shard.collection, id });
     }
     for (const collection of Object.keys(changes.records) as CollectionName[]) {
       for (const record of changes.records[collection] ?? []) {
-        const shard = this.shardsById.get(record.id) ?? this.assignShard(collection, record);
-        shard.records.set(record.id, record);
-        this.dirtyShards.add(shard);
+        const shard = this.shardsById.get(record.id);
+        if (shard) this.replaceRecord(shard, record);
+        else this.addRecord(collection, record);
         changed.push({ collection, id: record.id });
       }
     }
@@ -101,7 +103,7 @@ export class RecordCache {
     await this.scope.writeEntries(
       [...this.dirtyShards].map(({ key, collection, records }) => [
         key,
-        JSON.stringify({ collection, records: [...records.values()] }),
+        JSON.stringify({ collection, records }),
       ]),
     );
     this.dirtyShards.clear();
@@ -117,28 +119,36 @@ export class RecordCache {
     const stored: { collection: CollectionName; records: AnyRecord[] } = JSON.parse(text);
     const shard = this.addShard(key, stored.collection);
     shard.length = text.length;
-    for (const record of stored.records) {
-      shard.records.set(record.id, record);
-      this.shardsById.set(record.id, shard);
-    }
+    shard.records = stored.records;
+    for (const { id } of stored.records) this.shardsById.set(id, shard);
   }
 
   private addShard(key: string, collection: CollectionName): Shard {
-    const shard: Shard = { key, collection, records: new Map(), length: 0 };
+    const shard: Shard = { key, collection, records: [], length: 0 };
     this.shards.push(shard);
     this.openShards.set(collection, shard);
     this.nextShardNumber = Number(key) + 1;
     return shard;
   }
 
-  private assignShard(collection: CollectionName, record: AnyRecord): Shard {
+  private replaceRecord(shard: Shard, record: AnyRecord): void {
+    shard.records[shard.records.findIndex(({ id }) => id === record.id)] = record;
+    this.dirtyShards.add(shard);
+  }
+
+  private addRecord(collection: CollectionName, record: AnyRecord): void {
     let shard = this.openShards.get(collection);
-    if (!shard || shard.records.size >= MAX_SHARD_RECORD_COUNT || shard.length > MAX_SHARD_LENGTH) {
+    if (
+      !shard ||
+      shard.records.length >= MAX_SHARD_RECORD_COUNT ||
+      shard.length > MAX_SHARD_LENGTH
+    ) {
       shard = this.addShard(String(this.nextShardNumber), collection);
     }
     shard.length += JSON.stringify(record).length;
+    shard.records.push(record);
     this.shardsById.set(record.id, shard);
-    return shard;
+    this.dirtyShards.add(shard);
   }
 
   /** Shard numbers keep counting, so the stored cache stays whole until the next manifest. */
