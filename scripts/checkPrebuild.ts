@@ -101,6 +101,7 @@ function checkIos(outputDirectory: string): void {
 
   assert.deepEqual(Object.keys(defaults).sort(), EXPECTED_PURPOSE_KEYS);
   assert.match(infoPlist, /<key>UIBackgroundModes<\/key>\s*<array>[^]*?<string>location</);
+  assert.match(infoPlist, /<key>UIAppFonts<\/key>\s*<array>\s*<string>Ionicons\.ttf</);
   assert.ok(readAppFile('AppDelegate.swift').includes(IOS_MAPS_KEY), 'the iOS maps key is missing');
   for (const language of LANGUAGES) {
     const text = readAppFile(`Supporting/${language}.lproj/InfoPlist.strings`);
