@@ -3,4 +3,3 @@ export { NotificationPermissionNotice } from './NotificationPermissionNotice';
 export { NotificationRow } from './NotificationRow';
 export { ensureNotificationPermission } from './permission';
 export { selectUnreadNotifications } from './selectors';
-export type { Notification } from './types';

@@ -10,7 +10,7 @@ export const SEND_INTERVAL_MS = 30_000;
 const MAX_BATCH_SIZE = 50;
 
 /** Sends the names of opened screens, never their parameters. Stopping discards unsent events. */
-export function startScreenTracking(): () => void {
+function startScreenTracking(): () => void {
   const pendingEvents: Schemas['AnalyticsEventRequest'][] = [];
   let lastRouteKey: string | undefined;
 
