@@ -40,7 +40,5 @@ test('the production entry boots to Welcome with its real adapters', async () =>
 
   render(<App />);
 
-  expect(
-    await screen.findByRole('button', { name: 'Sign in' }, { timeout: 15_000 }),
-  ).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });

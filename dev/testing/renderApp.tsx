@@ -65,7 +65,7 @@ export async function renderApp(options: RenderOptions = {}) {
   fakeControls.network.setOffline(true);
   const App = createApp({ ...createFakeServices('http://127.0.0.1'), ...options.services });
   render(<App />);
-  await screen.findAllByRole('tab', { includeHiddenElements: true }, { timeout: 15_000 });
+  await screen.findAllByRole('tab', { includeHiddenElements: true });
   if (destination) await act(async () => openDestination(destination));
   return { member, family, replica: getActiveReplica() };
 }

@@ -13,11 +13,14 @@ import type { Destination } from '@/lib/navigation';
 import { useToast } from '@/store/toast';
 
 const CALENDAR: Destination = { name: 'Tabs', params: { screen: 'Calendar' } };
-const today = getLocalWallClock(new Date()).date;
+const NOW = new Date('2027-01-12T12:00:00Z');
+const today = getLocalWallClock(NOW).date;
 const picnic = buildEvent({ title: 'Picnic', ...buildDates(today), recurrence: 'daily' });
 const holiday = buildEvent({ title: 'Holiday', ...buildDates(today) });
 const records = { events: [picnic, holiday] };
 
+beforeEach(() => jest.useFakeTimers({ now: NOW, advanceTimers: true }));
+afterEach(() => jest.useRealTimers());
 afterEach(() => fakeControls.deviceCalendar.setResult('added'));
 
 test('an edit renders only the row of its event', async () => {

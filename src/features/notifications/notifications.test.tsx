@@ -88,8 +88,7 @@ test('a reminder tapped while the app was closed opens its destination', async (
 
   render(<App />);
 
-  const title = screen.findByText('Notification settings', {}, { timeout: 15_000 });
-  expect(await title).toBeOnTheScreen();
+  expect(await screen.findByText('Notification settings')).toBeOnTheScreen();
 });
 
 test('the first reminder asks for permission, and a refusal shows the way back', async () => {
