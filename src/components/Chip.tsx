@@ -5,7 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Emoji, Text } from './Text';
 import { Touchable } from './Touchable';
 
-import { type ColorName, createStyles, radius, spacing, useTheme } from '@/theme';
+import { type ColorName, createStyles, radius, spacing, useHasLargeText, useTheme } from '@/theme';
 
 interface ChipProps {
   label: string;
@@ -35,6 +35,7 @@ export function Chip({
 }: ChipProps) {
   const styles = useStyles();
   const { colors, tints } = useTheme();
+  const hasLargeText = useHasLargeText();
   const selectedStyle = { borderColor: colors[color], backgroundColor: tints[color] };
   const foreground = isSelected ? color : 'text';
   return (
@@ -50,7 +51,12 @@ export function Chip({
     >
       {!!emoji && <Emoji size={15}>{emoji}</Emoji>}
       {icon && <Icon name={icon} color={foreground} size={16} />}
-      <Text variant="label" color={foreground} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="label"
+        color={foreground}
+        numberOfLines={hasLargeText ? 2 : 1}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -6,7 +6,7 @@ import { PendingBadge } from './PendingBadge';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-import { type ColorName, size, spacing } from '@/theme';
+import { type ColorName, size, spacing, useHasLargeText } from '@/theme';
 
 export interface RowProps {
   title: string;
@@ -34,27 +34,29 @@ export interface RowProps {
 export function Row(props: RowProps) {
   const { title, detail, value, isDone, recordId, leadingControl, trailingControl, onPress } =
     props;
+  const hasLargeText = useHasLargeText();
+  // Text is cut short only where a tap leads to the rest of it.
+  const maxLineCount = onPress && !hasLargeText ? 3 : undefined;
   // On the title's line, a value that does not fit drops below it instead of squeezing it.
   const isSingleLine = !detail && !props.children;
   const valueText = !!value && (
     <Text
       variant="detail"
       color="secondaryText"
-      numberOfLines={2}
-      style={isSingleLine ? styles.inlineValue : styles.value}
+      numberOfLines={hasLargeText ? undefined : 2}
+      style={isSingleLine || hasLargeText ? styles.inlineValue : styles.value}
     >
       {value}
     </Text>
   );
-  const content = (
+  const columns = (
     <>
-      {props.leading}
-      <View style={styles.texts}>
+      <View style={hasLargeText ? styles.wideTexts : styles.texts}>
         <View style={styles.titleLine}>
           <Text
             variant="row"
             color={isDone ? 'secondaryText' : props.titleColor}
-            numberOfLines={3}
+            numberOfLines={maxLineCount}
             style={[styles.title, isDone && styles.done]}
           >
             {title}
@@ -63,7 +65,11 @@ export function Row(props: RowProps) {
           {isSingleLine && valueText}
         </View>
         {!!detail && (
-          <Text variant="detail" color={props.detailColor ?? 'secondaryText'} numberOfLines={3}>
+          <Text
+            variant="detail"
+            color={props.detailColor ?? 'secondaryText'}
+            numberOfLines={maxLineCount}
+          >
             {detail}
           </Text>
         )}
@@ -71,12 +77,28 @@ export function Row(props: RowProps) {
       </View>
       {!isSingleLine && valueText}
       {props.trailing}
+    </>
+  );
+  const content = (
+    <>
+      {props.leading}
+      {hasLargeText ? <View style={styles.wrappingColumns}>{columns}</View> : columns}
       {props.hasChevron && <Icon name="chevron-forward" size={18} />}
     </>
   );
-  const mainStyle = [styles.main, leadingControl ? styles.mainAfterControl : null];
+  const mainStyle = [
+    styles.main,
+    hasLargeText && styles.wideMain,
+    leadingControl ? styles.mainAfterControl : null,
+  ];
   return (
-    <View style={[styles.row, leadingControl ? styles.rowWithControl : null]}>
+    <View
+      style={[
+        styles.row,
+        hasLargeText && styles.wrappingRow,
+        leadingControl ? styles.rowWithControl : null,
+      ]}
+    >
       {leadingControl}
       {onPress ? (
         <Touchable onPress={() => onPress()} onLongPress={props.onLongPress} style={mainStyle}>
@@ -85,7 +107,11 @@ export function Row(props: RowProps) {
       ) : (
         <View style={mainStyle}>{content}</View>
       )}
-      {trailingControl && <View style={styles.trailingControl}>{trailingControl}</View>}
+      {trailingControl && (
+        <View style={[styles.trailingControl, hasLargeText && styles.wrappingControl]}>
+          {trailingControl}
+        </View>
+      )}
     </View>
   );
 }
@@ -115,4 +141,17 @@ const styles = StyleSheet.create({
   inlineValue: { maxWidth: '100%' },
   value: { maxWidth: '45%', textAlign: 'right' },
   trailingControl: { maxWidth: '45%', paddingRight: spacing.md, marginLeft: -spacing.sm },
+  // With large text, the text keeps most of the width, and whatever lacks room drops below it.
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wideMain: { flexBasis: '60%' },
+  wrappingColumns: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  wideTexts: { flexGrow: 1, flexShrink: 1, flexBasis: '75%' },
+  wrappingControl: { maxWidth: '100%', paddingVertical: spacing.sm },
 });

@@ -31,6 +31,7 @@ export function Tabs<Value extends string>({ options, value, onChange }: TabsPro
               color={isSelected ? 'primary' : 'secondaryText'}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.5}
             >
               {option.label}
             </Text>

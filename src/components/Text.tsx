@@ -1,6 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { type ColorName, type TextVariant, typography, useTheme } from '@/theme';
+import { type ColorName, getMaxFontScale, type TextVariant, typography, useTheme } from '@/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -13,7 +13,7 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...p
   const textAlign = isCentered ? 'center' : undefined;
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[typography[variant], { color: colors[color], textAlign }, style]}
       {...props}
     />

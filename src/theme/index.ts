@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { darkTheme, lightTheme, type Theme } from './tokens';
 
+export * from './textScale';
 export * from './tokens';
 
 export const ThemeContext = createContext<Theme>(lightTheme);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { clampDate } from './periods';
 
@@ -8,10 +8,7 @@ import { Text, Touchable } from '@/components';
 import { getLocalWallClock, toLocalDate } from '@/lib/calendarDates';
 import { capitalize, formatPattern } from '@/lib/dates';
 import { getServices } from '@/platform/services';
-import { size } from '@/theme';
-
-/** Below this, the longest month name does not fit beside three buttons at full size. */
-const MIN_FULL_TITLE_WIDTH = 360;
+import { size, useIsNarrow } from '@/theme';
 
 interface PeriodTitleProps {
   date: string;
@@ -22,7 +19,7 @@ interface PeriodTitleProps {
 /** The month's name, with its year when that is not the current one. A tap jumps to any date. */
 export function PeriodTitle({ date, today, onSelectDate }: PeriodTitleProps) {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const [isPicking, setIsPicking] = useState(false);
   const { DatePicker } = getServices();
   const month = capitalize(formatPattern(toLocalDate(date), 'LLLL'));
@@ -42,7 +39,7 @@ export function PeriodTitle({ date, today, onSelectDate }: PeriodTitleProps) {
           </Text>
         )}
         <Text
-          variant={showsYear || width < MIN_FULL_TITLE_WIDTH ? 'title' : 'screenTitle'}
+          variant={showsYear || isNarrow ? 'title' : 'screenTitle'}
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={1.4}

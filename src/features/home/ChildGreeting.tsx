@@ -7,7 +7,7 @@ import { findNextReward } from '@/features/rewards/public';
 import { formatDate } from '@/lib/dates';
 import { useNow } from '@/lib/useNow';
 import { useCurrentMember, useRecords } from '@/store/records';
-import { spacing } from '@/theme';
+import { spacing, useIsNarrow } from '@/theme';
 
 /** A child's points, and how far the next reward is. A tap opens Rewards. */
 export function ChildGreeting() {
@@ -15,12 +15,18 @@ export function ChildGreeting() {
   const navigation = useNavigation();
   const now = useNow();
   const member = useCurrentMember();
+  const isNarrow = useIsNarrow();
   const balance = member.points_balance ?? 0;
   const reward = findNextReward(useRecords('rewards'), member);
   const greeting = t('home.childGreeting', { name: member.display_name });
   const detail = reward
     ? t('rewards.moreFor', { count: reward.cost - balance, name: reward.name })
     : formatDate(now, 'long');
+  const detailText = (
+    <Text variant="detail" color="onBrand" numberOfLines={2}>
+      {detail}
+    </Text>
+  );
   return (
     <Touchable
       aria-label={`${greeting} ${t('home.points')}: ${balance}. ${detail}`}
@@ -30,12 +36,10 @@ export function ChildGreeting() {
         <View style={styles.line}>
           <Avatar member={member} size={56} />
           <View style={styles.texts}>
-            <Text variant="title" color="onBrand">
+            <Text variant="title" color="onBrand" maxFontSizeMultiplier={1.3}>
               {greeting}
             </Text>
-            <Text variant="detail" color="onBrand">
-              {detail}
-            </Text>
+            {!isNarrow && detailText}
           </View>
           <View style={styles.balance}>
             <Icon name="star" color="highlight" size={26} />
@@ -52,6 +56,7 @@ export function ChildGreeting() {
             progress={balance / reward.cost}
           />
         )}
+        {isNarrow && detailText}
       </HeroCard>
     </Touchable>
   );

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { ItemComposer } from './ItemComposer';
 import { ItemRow } from './ItemRow';
@@ -24,9 +23,7 @@ import {
 } from '@/components';
 import type { ScreenProps } from '@/lib/navigation';
 import { useActiveMembers, useCurrentMember, useRecord, useRecords } from '@/store/records';
-
-/** Below this window width, the avatars would break the title within a word. */
-const MIN_AVATARS_WIDTH = 360;
+import { useIsNarrow } from '@/theme';
 
 export function ListScreen({ route }: ScreenProps<'List'>) {
   const list = useRecord('lists', route.params.listId);
@@ -36,7 +33,7 @@ export function ListScreen({ route }: ScreenProps<'List'>) {
 function ListContent({ list }: { list: List }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const member = useCurrentMember();
   const audience = useActiveMembers().filter((candidate) => isInAudience(candidate, list));
   const allItems = useRecords('list-items');
@@ -73,7 +70,7 @@ function ListContent({ list }: { list: List }) {
       isScrollable={false}
       actions={
         <>
-          {width >= MIN_AVATARS_WIDTH && <AvatarStack members={audience} />}
+          {!isNarrow && <AvatarStack members={audience} />}
           {canManageList(member, list) && (
             <IconButton
               icon="ellipsis-horizontal"

@@ -47,5 +47,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md + 2,
   },
-  button: { flexGrow: 1, flexBasis: 120 },
+  // Halves of the line, or a line each when a label needs more.
+  button: { flexGrow: 1, minWidth: '48%' },
 });

@@ -12,10 +12,11 @@ import { openDestination } from '@/lib/navigation';
 import { isParent } from '@/lib/roles';
 import { askConfirmation } from '@/store/confirmation';
 import { useCurrentMember, useRecords } from '@/store/records';
-import { spacing } from '@/theme';
+import { spacing, useHasLargeText } from '@/theme';
 
-/** Two columns of rewards, priced against member's balance. */
+/** The rewards in two columns, or one with large text, priced against member's balance. */
 export function RewardCatalog({ member }: { member: Member }) {
+  const hasLargeText = useHasLargeText();
   const rewards = sortRewards(useRecords('rewards'));
   const requestedIds = getPendingRedemptions(useRecords('redemptions'))
     .filter(({ member_id }) => member_id === member.id)
@@ -23,7 +24,7 @@ export function RewardCatalog({ member }: { member: Member }) {
   return (
     <View style={styles.grid}>
       {rewards.map((reward) => (
-        <View key={reward.id} style={styles.cell}>
+        <View key={reward.id} style={[styles.cell, hasLargeText && styles.wideCell]}>
           <RewardTile
             reward={reward}
             member={member}
@@ -43,7 +44,7 @@ function RewardTile(props: { reward: Reward; member: Member; isRequested: boolea
   const missingCount = reward.cost - (member.points_balance ?? 0);
 
   function describeAvailability(): string {
-    if (isRequested) return t('rewards.requested');
+    if (isRequested) return t(canEdit ? 'rewards.waitingForYou' : 'rewards.requested');
     if (missingCount > 0) return t('rewards.moreToGo', { count: missingCount });
     return t(member.id === actor.id ? 'rewards.youHaveEnough' : 'rewards.hasEnough');
   }
@@ -65,15 +66,15 @@ function RewardTile(props: { reward: Reward; member: Member; isRequested: boolea
         <Emoji size={36}>{reward.emoji}</Emoji>
         <PointsBadge points={reward.cost} />
       </View>
-      <View style={styles.nameLine}>
-        <Text variant="row" numberOfLines={3} style={styles.name}>
-          {reward.name}
+      <Text variant="row" numberOfLines={3}>
+        {reward.name}
+      </Text>
+      <View style={styles.statusLine}>
+        <Text variant="detail" color="secondaryText" style={styles.status}>
+          {describeAvailability()}
         </Text>
         {canEdit && <Icon name="create-outline" size={16} />}
       </View>
-      <Text variant="detail" color="secondaryText">
-        {describeAvailability()}
-      </Text>
       <PendingBadge recordId={reward.id} />
     </>
   );
@@ -107,6 +108,7 @@ const CELL_PADDING = spacing.md / 2;
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
   cell: { width: '50%', padding: CELL_PADDING },
+  wideCell: { width: '100%' },
   tile: { flexGrow: 1, gap: spacing.sm, padding: spacing.md + 2 },
   summary: { flexGrow: 1 },
   top: {
@@ -116,6 +118,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginBottom: spacing.xs,
   },
-  nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  name: { flexShrink: 1 },
+  statusLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  status: { flex: 1 },
 });

@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { DoneTaskList } from './DoneTaskList';
 import { OpenTaskList } from './OpenTaskList';
@@ -20,10 +20,7 @@ import type { Member } from '@/lib/api/types';
 import { openDestination, type TabParams } from '@/lib/navigation';
 import { isParent } from '@/lib/roles';
 import { useActiveMembers, useCurrentMember } from '@/store/records';
-import { radius } from '@/theme';
-
-// Below this width, at the default text size, the Rewards button's word crowds out the title.
-const MIN_LABELLED_WIDTH = 360;
+import { radius, useIsNarrow } from '@/theme';
 
 type TasksTab = Pick<TabParams, 'Tasks'>;
 
@@ -94,8 +91,7 @@ function RewardsButton({ member }: { member: Member }) {
   const isChild = member.role === 'child';
   const count = member.points_balance ?? 0;
   const points = t('rewards.points', { count });
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_LABELLED_WIDTH;
+  const isNarrow = useIsNarrow();
   const openRewards = () => openDestination({ name: 'Rewards', params: undefined });
   if (isNarrow && !isChild) return <IconButton icon="gift" label={title} onPress={openRewards} />;
 
