@@ -173,6 +173,7 @@ test('a missing title and an end before the start get field errors', async ({
   await tapButton(parent, 'Save');
 
   await expect(parent.getByRole('alert')).toHaveText([
+    /Not saved yet/,
     'Please fill this in.',
     'The end can’t be before the start.',
   ]);

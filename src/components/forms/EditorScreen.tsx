@@ -1,6 +1,13 @@
 import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useRef } from 'react';
-import { type FieldValues, type Path, useFormState, type UseFormReturn } from 'react-hook-form';
+import {
+  type FieldError,
+  type FieldErrors,
+  type FieldValues,
+  type Path,
+  useFormState,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../Button';
@@ -25,6 +32,12 @@ export function showFormError<Values extends FieldValues>(
   ).filter(([name]) => name in form.getValues());
   for (const [name, message] of fieldMessages) form.setError(name as Path<Values>, { message });
   if (fieldMessages.length === 0) form.setError('root', { message: getErrorMessage(error) });
+}
+
+/** Saving focuses an invalid text field. Any other invalid field may be scrolled out of view. */
+function hasUnfocusableError({ root, ...fieldErrors }: FieldErrors): boolean {
+  const errors = Object.values(fieldErrors) as (FieldError | undefined)[];
+  return errors.some((error) => error?.message && !error.ref?.focus);
 }
 
 interface EditorScreenProps<Values extends FieldValues> {
@@ -54,6 +67,8 @@ export function EditorScreen<Values extends FieldValues>(props: EditorScreenProp
   const navigation = useNavigation();
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
   const phase = useRef<'editing' | 'finishing'>('editing');
+  const formMessage =
+    errors.root?.message ?? (hasUnfocusableError(errors) ? t('common.checkFields') : undefined);
   useAnnouncement(errors.root?.message);
 
   usePreventRemove(isDirty, async ({ data }) => {
@@ -89,7 +104,7 @@ export function EditorScreen<Values extends FieldValues>(props: EditorScreenProp
       isEditor
       title={props.title}
       backIcon="close"
-      header={errors.root?.message && <Notice color="error" message={errors.root.message} />}
+      header={formMessage && <Notice color="error" message={formMessage} />}
       actions={
         <IconButton
           icon="checkmark"

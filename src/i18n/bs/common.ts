@@ -27,6 +27,7 @@ export const common: Translation<typeof english> = {
   deleted: 'Izbrisano: „{{name}}“',
   discardTitle: 'Odbaciti izmjene?',
   keepEditing: 'Nastavi uređivati',
+  checkFields: 'Još nije sačuvano. Provjeri označeno polje.',
   required: 'Popuni ovo polje.',
   tooLong: 'Najviše {{maxLength}} znakova.',
   integerRange: 'Unesi cijeli broj od {{min}} do {{max}}.',

@@ -27,6 +27,7 @@ export const common: Translation<typeof english> = {
   deleted: '„{{name}}“ gelöscht',
   discardTitle: 'Änderungen verwerfen?',
   keepEditing: 'Weiter bearbeiten',
+  checkFields: 'Noch nicht gespeichert. Prüfe das markierte Feld.',
   required: 'Bitte ausfüllen.',
   tooLong: 'Höchstens {{maxLength}} Zeichen.',
   integerRange: 'Gib eine ganze Zahl von {{min}} bis {{max}} ein.',

@@ -24,6 +24,7 @@ export const common = {
   deleted: '“{{name}}” deleted',
   discardTitle: 'Discard your changes?',
   keepEditing: 'Keep editing',
+  checkFields: 'Not saved yet. Check the marked field.',
   required: 'Please fill this in.',
   tooLong: 'Use at most {{maxLength}} characters.',
   integerRange: 'Enter a whole number from {{min}} to {{max}}.',

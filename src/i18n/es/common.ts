@@ -27,6 +27,7 @@ export const common: Translation<typeof english> = {
   deleted: 'Se eliminó «{{name}}»',
   discardTitle: '¿Descartar los cambios?',
   keepEditing: 'Seguir editando',
+  checkFields: 'Aún no se ha guardado. Revisa el campo marcado.',
   required: 'Rellena este campo.',
   tooLong: 'Usa {{maxLength}} caracteres como máximo.',
   integerRange: 'Escribe un número entero entre {{min}} y {{max}}.',
