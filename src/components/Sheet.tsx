@@ -74,6 +74,8 @@ const useStyles = createStyles(({ colors }) => ({
   backdrop: { position: 'absolute', inset: 0, backgroundColor: brand.backdrop },
   sheet: {
     flexShrink: 1,
+    // In the dark theme, the backdrop is as dark as the sheet.
+    boxShadow: `0 -1px 0 ${colors.border}`,
     borderTopLeftRadius: radius.tile,
     borderTopRightRadius: radius.tile,
     backgroundColor: colors.background,

@@ -7,6 +7,7 @@ export * from './Chip';
 export * from './EmptyState';
 export * from './Fab';
 export * from './forms/DateTimeButton';
+export * from './forms/DateTimeLine';
 export * from './forms/DateTimeRow';
 export * from './forms/EditorScreen';
 export * from './forms/EmojiPicker';

@@ -63,7 +63,14 @@ export function formatRelativeDay(date: Date, now: Date): string {
 }
 
 /** isoWeekday: 1 is Monday and 7 is Sunday. */
-export function formatWeekday(isoWeekday: number, width: 'long' | 'short' | 'narrow'): string {
+export function formatWeekday(
+  isoWeekday: number,
+  width: 'long' | 'short' | 'twoLetters' | 'narrow',
+): string {
+  if (width === 'twoLetters') return formatWeekday(isoWeekday, 'long').slice(0, 2);
+  // date-fns abbreviates the Bosnian "srijeda" as the Serbian "sre".
+  if (width === 'short' && i18n.language === 'bs')
+    return formatWeekday(isoWeekday, 'long').slice(0, 3);
   const pattern = { long: 'EEEE', short: 'EEE', narrow: 'EEEEE' }[width];
   // 1 January 2024 was a Monday.
   return capitalize(formatPattern(new Date(2024, 0, isoWeekday), pattern));
@@ -72,6 +79,14 @@ export function formatWeekday(isoWeekday: number, width: 'long' | 'short' | 'nar
 /** The seven ISO weekdays, starting with the phone's first. */
 export function getOrderedWeekdays(): number[] {
   return [0, 1, 2, 3, 4, 5, 6].map((offset) => (getWeekStart() + offset) % 7 || 7);
+}
+
+/** "Mon, Wed", in the order of the phone's week. */
+export function formatWeekdayList(isoWeekdays: readonly number[]): string {
+  return getOrderedWeekdays()
+    .filter((weekday) => isoWeekdays.includes(weekday))
+    .map((weekday) => formatWeekday(weekday, 'short'))
+    .join(', ');
 }
 
 /** Formats an `HH:mm` or `HH:mm:ss` wall-clock time. */

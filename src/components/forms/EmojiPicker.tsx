@@ -32,7 +32,7 @@ export function EmojiPicker({ emojis, value, onChange }: EmojiPickerProps) {
 }
 
 const useStyles = createStyles(({ colors, tints }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 2 },
   cell: {
     width: size.touchTarget,
     height: size.touchTarget,

@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import { type ComponentProps, useState } from 'react';
 import {
   type Control,
   type FieldPathByValue,
@@ -12,7 +12,7 @@ import { Text } from '../Text';
 
 import { FieldMessage } from './FieldGroup';
 
-import { size, spacing, type TextVariant, typography, useTheme } from '@/theme';
+import { getMaxFontScale, size, spacing, type TextVariant, typography, useTheme } from '@/theme';
 
 /** A themed input without a frame, for composers and search bars. */
 export function TextInput({
@@ -33,7 +33,7 @@ export function TextInput({
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.primary}
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[styles.input, { fontFamily, fontSize, color: colors.text }, style]}
       {...props}
     />
@@ -65,11 +65,25 @@ export function TextField<Values extends FieldValues>({
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
+  const [isFocused, setIsFocused] = useState(false);
+  // An empty line shows its label as the placeholder, and moves it up for typing.
+  const isIdle = value === '' && !isFocused && !inputProps.placeholder && !inputProps.multiline;
+  const hasTopLabel = !isTitle && !isIdle;
+
+  function handleBlur(): void {
+    setIsFocused(false);
+    onBlur();
+  }
+
   return (
     <View style={styles.field}>
-      {icon && <Icon name={icon} />}
+      {icon && (
+        <View style={styles.icon}>
+          <Icon name={icon} />
+        </View>
+      )}
       <View style={styles.column}>
-        {!isTitle && (
+        {hasTopLabel && (
           <Text aria-hidden variant="badge" color="secondaryText" style={styles.label}>
             {label}
           </Text>
@@ -78,13 +92,19 @@ export function TextField<Values extends FieldValues>({
           ref={ref}
           label={label}
           variant={isTitle ? 'title' : 'body'}
-          placeholder={isTitle ? label : undefined}
           returnKeyType={inputProps.multiline ? undefined : 'done'}
           value={value}
           onChangeText={onChange}
-          onBlur={onBlur}
-          style={[!isTitle && styles.underLabel, inputProps.multiline && styles.multiline, style]}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          style={[
+            hasTopLabel && styles.underLabel,
+            isIdle && !isTitle && styles.idle,
+            inputProps.multiline && styles.multiline,
+            style,
+          ]}
           {...inputProps}
+          placeholder={inputProps.placeholder || (hasTopLabel ? undefined : label)}
         />
         <FieldMessage hint={hint} error={error?.message} />
       </View>
@@ -92,14 +112,18 @@ export function TextField<Values extends FieldValues>({
   );
 }
 
+/** The label and the input together. */
+const LINE_HEIGHT = size.touchTarget + spacing.xs;
+
 const styles = StyleSheet.create({
   field: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  icon: { height: LINE_HEIGHT, justifyContent: 'center' },
+  idle: { minHeight: LINE_HEIGHT },
   column: { flex: 1 },
   label: { marginTop: spacing.xs, pointerEvents: 'none' },
   input: {

@@ -100,9 +100,10 @@ function WeekdayOptions({ rule, startDate, onChange }: RuleProps) {
   return (
     <Card>
       <FieldGroup label={t('calendar.weekdays')}>
-        <WeekdayPicker value={chosen} onChange={chooseWeekdays}>
+        <WeekdayPicker value={chosen} onChange={chooseWeekdays} />
+        <ChipGroup>
           <Chip label={t('calendar.everyWeekday')} onPress={() => chooseWeekdays(WORKDAYS)} />
-        </WeekdayPicker>
+        </ChipGroup>
       </FieldGroup>
     </Card>
   );

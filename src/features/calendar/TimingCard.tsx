@@ -1,20 +1,14 @@
-import type { ReactNode } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { RepeatRow } from './RepeatRow';
 import { type EditorValues, findTimingError } from './eventSchema';
 import { adaptRuleToStart, moveStart, type Timing } from './eventValues';
-import { formatZoneName } from './format';
+import { DAY_MINUTES, formatZoneName } from './format';
 
-import { Card, DateTimeButton, FieldMessage, Icon, SelectRow, SwitchRow, Text } from '@/components';
+import { Card, DateTimeButton, DateTimeLine, SelectRow, SwitchRow } from '@/components';
 import { getPhoneTimeZone } from '@/lib/dates';
 import { useFamily } from '@/store/records';
-import { size, spacing } from '@/theme';
-
-const ICON_SIZE = 22;
-const DAY_MINUTES = 24 * 60;
 
 interface TimingCardProps {
   form: UseFormReturn<EditorValues>;
@@ -53,7 +47,7 @@ export function TimingCard({ form, storedTimeZone, canRepeat }: TimingCardProps)
         value={timing.all_day}
         onChange={handleAllDay}
       />
-      <DateLine label={t('calendar.starts')} hasIcon>
+      <DateTimeLine label={t('calendar.starts')} icon="time-outline">
         <DateTimeButton
           mode="date"
           label={t('calendar.startDate')}
@@ -68,8 +62,8 @@ export function TimingCard({ form, storedTimeZone, canRepeat }: TimingCardProps)
             onChange={(time) => updateTiming(moveStart(timing, timing.start_date, time))}
           />
         )}
-      </DateLine>
-      <DateLine label={t('calendar.ends')} error={findTimingError(timing)}>
+      </DateTimeLine>
+      <DateTimeLine label={t('calendar.ends')} error={findTimingError(timing)}>
         <DateTimeButton
           mode="date"
           label={t('calendar.endDate')}
@@ -84,7 +78,7 @@ export function TimingCard({ form, storedTimeZone, canRepeat }: TimingCardProps)
             onChange={(end_time) => updateTiming({ end_time })}
           />
         )}
-      </DateLine>
+      </DateTimeLine>
       {!timing.all_day && timeZones.length > 1 && (
         <SelectRow
           icon="globe-outline"
@@ -105,41 +99,3 @@ export function TimingCard({ form, storedTimeZone, canRepeat }: TimingCardProps)
     </Card>
   );
 }
-
-function DateLine(props: {
-  label: string;
-  hasIcon?: boolean;
-  error?: string;
-  children: ReactNode;
-}) {
-  return (
-    <View style={styles.line}>
-      <View style={styles.icon}>{props.hasIcon && <Icon name="time-outline" />}</View>
-      <View style={styles.column}>
-        <View style={styles.fields}>
-          <Text variant="row" style={styles.label}>
-            {props.label}
-          </Text>
-          <View style={styles.buttons}>{props.children}</View>
-        </View>
-        <FieldMessage error={props.error} />
-      </View>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  line: {
-    minHeight: size.row,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
-  icon: { width: ICON_SIZE },
-  column: { flex: 1, gap: spacing.xs },
-  fields: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  label: { flexGrow: 1 },
-  buttons: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});

@@ -10,7 +10,7 @@ import {
   formatDate,
   formatPattern,
   formatWeekday,
-  getOrderedWeekdays,
+  formatWeekdayList,
   getPhoneTimeZone,
 } from '@/lib/dates';
 import { joinDetails } from '@/lib/details';
@@ -24,7 +24,7 @@ export const CATEGORY_ACCENTS: Record<EventCategory, AccentName> = {
 };
 
 const ORDINAL_KEYS = { 1: 'first', 2: 'second', 3: 'third', 4: 'fourth', [-1]: 'last' } as const;
-const DAY_MINUTES = 24 * 60;
+export const DAY_MINUTES = 24 * 60;
 
 /** "Tuesday, 12 January", with the year when it is not the current one. */
 export function formatLongDate(date: string): string {
@@ -111,10 +111,9 @@ export function formatRule(rule: RecurrenceRule, date: string): string {
     if (rule.recurrence_interval === 1 && chosen.join() === WORKDAYS.join()) {
       return i18n.t('calendar.everyWeekday');
     }
-    const names = getOrderedWeekdays()
-      .filter((isoWeekday) => chosen.includes(isoWeekday))
-      .map((isoWeekday) => formatWeekday(isoWeekday, chosen.length > 1 ? 'short' : 'long'));
-    return i18n.t('calendar.onWeekdays', { frequency, weekdays: names.join(', ') || weekday });
+    const names =
+      chosen.length === 1 ? formatWeekday(chosen[0]!, 'long') : formatWeekdayList(chosen);
+    return i18n.t('calendar.onWeekdays', { frequency, weekdays: names || weekday });
   }
   if (week !== null) {
     const ordinal = i18n.t(`calendar.ordinal.${ORDINAL_KEYS[week]}`);

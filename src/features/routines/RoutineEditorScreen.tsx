@@ -19,11 +19,11 @@ import type { Routine } from './types';
 import {
   Card,
   Chip,
-  ChipScroller,
+  ChipGroup,
   DateTimeRow,
   EditorScreen,
   FieldGroup,
-  MemberSelector,
+  MemberPicker,
   MissingRecordScreen,
   SectionHeader,
   SwitchRow,
@@ -105,7 +105,7 @@ function RoutineEditor({ routine, isNew }: { routine: Routine; isNew: boolean })
         <TextField control={form.control} name="name" label={t('routines.routineName')} isTitle />
         {isNew && (
           <FieldGroup label={t('routines.startFromTemplate')}>
-            <ChipScroller>
+            <ChipGroup>
               {TEMPLATES.map((template) => (
                 <Chip
                   key={template.name}
@@ -114,7 +114,7 @@ function RoutineEditor({ routine, isNew }: { routine: Routine; isNew: boolean })
                   onPress={() => applyTemplate(template)}
                 />
               ))}
-            </ChipScroller>
+            </ChipGroup>
           </FieldGroup>
         )}
       </Card>
@@ -124,7 +124,11 @@ function RoutineEditor({ routine, isNew }: { routine: Routine; isNew: boolean })
           name="assignee_id"
           render={({ field, fieldState }) => (
             <FieldGroup label={t('routines.assignee')} error={fieldState.error?.message}>
-              <MemberSelector members={members} value={field.value} onChange={field.onChange} />
+              <MemberPicker
+                members={members}
+                value={[field.value]}
+                onChange={(memberIds) => field.onChange(memberIds.at(-1) ?? field.value)}
+              />
             </FieldGroup>
           )}
         />

@@ -2,14 +2,11 @@ import type { TFunction } from 'i18next';
 
 import type { Routine } from './types';
 
-import { formatWeekday, getOrderedWeekdays } from '@/lib/dates';
+import { formatWeekdayList } from '@/lib/dates';
 import { ALL_WEEKDAYS, WORKDAYS } from '@/lib/weekdays';
 
 export function describeWeekdays({ weekdays }: Routine, t: TFunction): string {
   if (weekdays.length === ALL_WEEKDAYS.length) return t('routines.everyDay');
   if (weekdays.join() === WORKDAYS.join()) return t('routines.workingDays');
-  return getOrderedWeekdays()
-    .filter((weekday) => weekdays.includes(weekday))
-    .map((weekday) => formatWeekday(weekday, 'short'))
-    .join(', ');
+  return formatWeekdayList(weekdays);
 }

@@ -1,6 +1,5 @@
 import { Controller, useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { TaskValues } from './form';
 import { REPEATS, type Task } from './types';
@@ -8,12 +7,11 @@ import { REPEATS, type Task } from './types';
 import {
   Card,
   Chip,
-  ChipScroller,
+  ChipGroup,
   DateTimeButton,
+  DateTimeLine,
   FieldGroup,
-  Icon,
   MemberPicker,
-  Row,
   SelectRow,
   SwitchRow,
 } from '@/components';
@@ -24,7 +22,6 @@ import {
 import type { Member } from '@/lib/api/types';
 import { addCalendarDays } from '@/lib/calendarDates';
 import { useFamilyClock } from '@/store/familyClock';
-import { spacing } from '@/theme';
 
 const DEFAULT_DUE_TIME = '18:00';
 
@@ -64,7 +61,7 @@ export function ScheduleFields({ form, members }: FieldsProps) {
     <>
       <Card>
         <FieldGroup label={t('tasks.dueDate')} error={fieldState.error?.message}>
-          <ChipScroller>
+          <ChipGroup>
             {dateChoices.map(({ label, value }) => (
               <Chip
                 key={label}
@@ -73,31 +70,25 @@ export function ScheduleFields({ form, members }: FieldsProps) {
                 onPress={() => date.onChange(value)}
               />
             ))}
-          </ChipScroller>
+          </ChipGroup>
         </FieldGroup>
         {date.value !== null && (
-          <Row
-            title={t('tasks.due')}
-            leading={<Icon name="calendar-outline" />}
-            trailing={
-              <View style={styles.buttons}>
-                <DateTimeButton
-                  mode="date"
-                  label={t('tasks.dueDate')}
-                  value={date.value}
-                  onChange={date.onChange}
-                />
-                {time.value !== null && (
-                  <DateTimeButton
-                    mode="time"
-                    label={t('tasks.dueTime')}
-                    value={time.value}
-                    onChange={time.onChange}
-                  />
-                )}
-              </View>
-            }
-          />
+          <DateTimeLine label={t('tasks.due')} icon="calendar-outline">
+            <DateTimeButton
+              mode="date"
+              label={t('tasks.dueDate')}
+              value={date.value}
+              onChange={date.onChange}
+            />
+            {time.value !== null && (
+              <DateTimeButton
+                mode="time"
+                label={t('tasks.dueTime')}
+                value={time.value}
+                onChange={time.onChange}
+              />
+            )}
+          </DateTimeLine>
         )}
         {date.value !== null && (
           <SwitchRow
@@ -144,13 +135,3 @@ function RotationField({ form, members }: FieldsProps) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: {
-    maxWidth: '65%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    gap: spacing.sm,
-  },
-});
