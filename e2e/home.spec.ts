@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { getField, getText, setOffline, tapButton } from './support/actions';
+import { getField, getText, openTab, setOffline, tapButton } from './support/actions';
 import { callAs, expect, test } from './support/fixtures';
 
 function getHeading(page: Page, name: string) {
@@ -102,4 +102,15 @@ test('search finds nothing that the member may not see', async ({ family, openPh
   await getField(page, 'Events, tasks, notes and more').fill('roller skates');
 
   await expect(getText(page, 'Nothing found for “roller skates”')).toBeVisible();
+});
+
+test('a tap on the open tab scrolls it to the top', async ({ family, openPhone }) => {
+  const page = await openPhone(family, 'parent');
+  const greeting = page.getByRole('heading', { name: /^Good \w+, Amina/ });
+  await page.getByRole('heading', { name: 'New for you' }).scrollIntoViewIfNeeded();
+  await expect(greeting).not.toBeInViewport();
+
+  await openTab(page, 'Home');
+
+  await expect(greeting).toBeInViewport();
 });

@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 
 import { SectionHeader, type SectionHeaderProps } from './SectionHeader';
@@ -54,9 +55,12 @@ export function GroupedList<Item>({
 }: GroupedListProps<Item>) {
   const styles = useStyles();
   const refreshControl = usePullToRefresh();
+  const listRef = useRef<FlashListRef<Entry<Item>>>(null);
+  useScrollToTop(listRef);
   const entries = useMemo(() => flattenSections(sections, getKey), [sections, getKey]);
   return (
     <FlashList
+      ref={listRef}
       data={entries}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}

@@ -1,9 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useContext } from 'react';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { type ReactNode, useContext, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from './EmptyState';
@@ -42,6 +46,8 @@ export function Screen(props: ScreenProps) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useScrollToTop(scrollRef);
   const hasFamily = useContext(ReplicaContext)?.store.getState().hasRecords;
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const backIcon = props.backIcon ?? (isTab ? 'none' : 'arrow');
@@ -89,6 +95,7 @@ export function Screen(props: ScreenProps) {
         <View style={[styles.body, !footer && { marginBottom: bottomInset }]}>
           {isScrollable ? (
             <KeyboardAwareScrollView
+              ref={scrollRef}
               bottomOffset={spacing.xxl}
               keyboardShouldPersistTaps="handled"
               refreshControl={isEditor ? undefined : refreshControl}

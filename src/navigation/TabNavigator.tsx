@@ -38,6 +38,14 @@ export function TabNavigator() {
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
+
+  function handlePress(name: string): void {
+    // The open tab's list listens for this event, and scrolls to its top.
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.filter(({ name }) => state.routeNames.includes(name)).map((tab) => (
@@ -45,7 +53,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           key={tab.name}
           tab={tab}
           isSelected={state.routes[state.index]?.name === tab.name}
-          onPress={() => navigation.navigate(tab.name)}
+          onPress={() => handlePress(tab.name)}
         />
       ))}
     </View>
