@@ -9,6 +9,9 @@ test('lists', async ({ family, openPhone, capture, t }) => {
 
   await tapButton(page, 'Groceries');
   await capture(page, 'lists-shopping');
+  await tapButton(page, t('lists.editSuggestions'));
+  await capture(page, 'lists-suggestions');
+  await tapButton(page, t('common.close'));
   await setOffline(page, true);
   await getField(page, t('lists.newItem')).fill('3 limes');
   await tapButton(page, t('lists.addItem'));

@@ -14,9 +14,20 @@ import { foldText } from '@/lib/text';
 import { MAX_TITLE_LENGTH } from '@/lib/validation';
 import { useDraft } from '@/store/drafts';
 import { useCurrentMember, useRecords, useTable } from '@/store/records';
+import { showToast } from '@/store/toast';
 import { createStyles, spacing } from '@/theme';
 
 const MAX_PASTED_ITEM_COUNT = 200;
+
+/** Another quantity counts as another item: somebody needs more. */
+function isAlreadyOpen({ name, quantity }: ParsedItem, items: readonly ListItem[]): boolean {
+  return items.some(
+    (item) =>
+      !item.checked &&
+      (quantity === '' || quantity === item.quantity) &&
+      item.name.toLowerCase() === name.toLowerCase(),
+  );
+}
 
 export function ItemComposer({ list, items }: { list: List; items: readonly ListItem[] }) {
   const { t } = useTranslation();
@@ -52,7 +63,15 @@ export function ItemComposer({ list, items }: { list: List; items: readonly List
     if (newItems.length > MAX_PASTED_ITEM_COUNT) {
       return setErrorMessage(t('lists.tooManyLines', { max: MAX_PASTED_ITEM_COUNT }));
     }
-    addItems(list, newItems, suggestionIndex);
+    const duplicates = newItems.filter((newItem) => isAlreadyOpen(newItem, items));
+    addItems(
+      list,
+      newItems.filter((newItem) => !duplicates.includes(newItem)),
+      suggestionIndex,
+    );
+    if (duplicates.length > 0) {
+      showToast(t('lists.alreadyListed', { names: duplicates.map(({ name }) => name).join(', ') }));
+    }
     setText('');
   }
 

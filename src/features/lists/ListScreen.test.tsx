@@ -52,6 +52,22 @@ test('an item that is too long keeps the typed text', async () => {
   expect(screen.getByLabelText('New item')).toHaveDisplayValue(text);
 });
 
+test.each([
+  ['milk', []],
+  ['2 l milk', []],
+  ['1 l milk', ['Milk · 1 l']],
+  ['bread', ['Bread']],
+  ['milk\neggs', ['Eggs']],
+])('with 2 l of milk open and bread checked, typing %j adds %j', async (text, expected) => {
+  const items = [buildItem('Milk', { quantity: '2 l' }), buildItem('Bread', { checked: true })];
+  const { replica } = await renderList(items);
+
+  fireEvent.changeText(screen.getByLabelText('New item'), text);
+  await userEvent.press(screen.getByRole('button', { name: 'Add item' }));
+
+  expect(replica.store.getState().unsentMutations.map(({ label }) => label)).toEqual(expected);
+});
+
 test('a check renders only the touched row', async () => {
   await renderList([buildItem('Butter'), buildItem('Cheese'), buildItem('Milk')]);
   const renderRow = jest.spyOn(RowModule, 'Row');
@@ -92,7 +108,7 @@ test('a child is offered suggestions, and cannot edit them', async () => {
   await renderList([], buildMember({ role: 'child' }), [buildSuggestion('Eggs')]);
 
   expect(screen.getByRole('button', { name: 'Add Eggs' })).toBeOnTheScreen();
-  expect(screen.queryByText('Edit suggestions')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Edit suggestions' })).toBeNull();
 });
 
 test('an observer can neither add nor check', async () => {

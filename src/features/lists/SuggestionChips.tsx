@@ -32,7 +32,12 @@ export function SuggestionChips({ suggestions, onAdd, onDelete }: SuggestionChip
           />
         ))}
         {openSheet && (
-          <Chip icon="create-outline" label={t('lists.editSuggestions')} onPress={openSheet} />
+          <Chip
+            icon="create-outline"
+            label={t('common.edit')}
+            accessibilityLabel={t('lists.editSuggestions')}
+            onPress={openSheet}
+          />
         )}
       </ChipScroller>
       {isEditing && onDelete && (

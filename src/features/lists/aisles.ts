@@ -6,7 +6,7 @@ import { foldText } from '@/lib/text';
 export const AISLE_EMOJIS: Record<Aisle, string> = {
   produce: '🥬',
   bakery: '🥖',
-  dairy: '🥛',
+  dairy: '🧀',
   meat: '🍗',
   pantry: '🥫',
   frozen: '🧊',

@@ -47,6 +47,7 @@ export const lists: Translation<typeof english> = {
   editSuggestions: 'Uredi prijedloge',
   deleteSuggestion: 'Više ne predlaži: „{{name}}“',
   suggestionDeleted: 'Više se ne predlaže: „{{name}}“',
+  alreadyListed: 'Već je na listi: {{names}}',
   itemTooLong: 'Stavka može imati najviše {{max}} znakova.',
   tooManyLines: 'Dodaj najviše {{max}} redova odjednom.',
   editItem: 'Uredi stavku',

@@ -44,6 +44,7 @@ export const lists: Translation<typeof english> = {
   editSuggestions: 'Vorschläge bearbeiten',
   deleteSuggestion: '„{{name}}“ nicht mehr vorschlagen',
   suggestionDeleted: '„{{name}}“ wird nicht mehr vorgeschlagen',
+  alreadyListed: 'Schon auf der Liste: {{names}}',
   itemTooLong: 'Ein Eintrag darf höchstens {{max}} Zeichen haben.',
   tooManyLines: 'Füge höchstens {{max}} Zeilen auf einmal hinzu.',
   editItem: 'Eintrag bearbeiten',

@@ -41,6 +41,7 @@ export const lists = {
   editSuggestions: 'Edit suggestions',
   deleteSuggestion: 'Stop suggesting “{{name}}”',
   suggestionDeleted: '“{{name}}” is no longer suggested',
+  alreadyListed: 'Already on the list: {{names}}',
   itemTooLong: 'An item can have up to {{max}} characters.',
   tooManyLines: 'Add up to {{max}} lines at once.',
   editItem: 'Edit item',

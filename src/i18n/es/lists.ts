@@ -44,6 +44,7 @@ export const lists: Translation<typeof english> = {
   editSuggestions: 'Editar sugerencias',
   deleteSuggestion: 'Dejar de sugerir «{{name}}»',
   suggestionDeleted: 'Ya no se sugerirá «{{name}}»',
+  alreadyListed: 'Ya en la lista: {{names}}',
   itemTooLong: 'Un artículo puede tener hasta {{max}} caracteres.',
   tooManyLines: 'Añade hasta {{max}} líneas a la vez.',
   editItem: 'Editar artículo',
