@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, EmptyState, Screen, Text } from '@/components';
+import { Button, Card, EmptyState, Notice, Screen, Text } from '@/components';
+import { formatRelativeDay, formatTime } from '@/lib/dates';
+import { joinDetails } from '@/lib/details';
 import { MUTATION_EXPIRED_CODE } from '@/lib/sync/QueueSender';
 import type { FailedWrite } from '@/lib/sync/mutation';
+import { useNow } from '@/lib/useNow';
 import { askConfirmation } from '@/store/confirmation';
 import { useReplica, useReplicaState } from '@/store/records';
 import { spacing } from '@/theme';
@@ -13,6 +16,7 @@ export function FailedWritesScreen() {
   const failedWrites = useReplicaState((state) => state.failedWrites);
   return (
     <Screen title={t('sync.failedTitle')} hidesFailedWrites>
+      {failedWrites.length > 0 && <Notice message={t('sync.failedMessage')} />}
       {failedWrites.map((write) => (
         <FailedWriteCard key={write.mutations[0].key} write={write} />
       ))}
@@ -27,6 +31,8 @@ function FailedWriteCard({ write: { mutations, error } }: { write: FailedWrite }
   const { t } = useTranslation();
   const replica = useReplica();
   const [refused, ...dependents] = mutations;
+  const now = useNow();
+  const createdAt = new Date(refused.createdAt);
   const dependentLabels = [...new Set(dependents.map(({ label }) => label))];
 
   async function handleDiscard(): Promise<void> {
@@ -40,6 +46,9 @@ function FailedWriteCard({ write: { mutations, error } }: { write: FailedWrite }
 
   return (
     <Card isPadded>
+      <Text variant="badge" color="secondaryText">
+        {joinDetails(formatRelativeDay(createdAt, now), formatTime(createdAt))}
+      </Text>
       <Text variant="row" selectable>
         {refused.label}
       </Text>
@@ -48,9 +57,11 @@ function FailedWriteCard({ write: { mutations, error } }: { write: FailedWrite }
           {dependentLabels.join('\n')}
         </Text>
       )}
-      <Text variant="detail" color="error">
-        {error.code === MUTATION_EXPIRED_CODE ? t('sync.expired') : error.message}
-      </Text>
+      <Notice
+        icon="alert-circle-outline"
+        color="error"
+        message={error.code === MUTATION_EXPIRED_CODE ? t('sync.expired') : error.message}
+      />
       <View style={styles.buttons}>
         <Button
           isCompact
@@ -71,6 +82,6 @@ function FailedWriteCard({ write: { mutations, error } }: { write: FailedWrite }
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, minWidth: '48%' },
 });

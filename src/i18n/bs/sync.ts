@@ -12,6 +12,8 @@ export const sync: Translation<typeof english> = {
   failedCount_other: '{{count}} izmjena nije sačuvano.',
   review: 'Pogledaj',
   failedTitle: 'Nije sačuvano',
+  failedMessage:
+    'Tvoja porodica ne vidi ove izmjene. Ostaju na ovom telefonu dok ih ponovo ne pošalješ ili odbaciš.',
   allSaved: 'Nema više ničega za pregled',
   discardTitle: 'Trajno odbaciti ovu izmjenu?',
   expired: 'Ova izmjena je čekala tri mjeseca. Provjeri je li još potrebna, pa pokušaj ponovo.',

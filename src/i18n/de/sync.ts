@@ -10,6 +10,8 @@ export const sync: Translation<typeof english> = {
   failedCount_other: '{{count}} Änderungen wurden nicht gespeichert.',
   review: 'Ansehen',
   failedTitle: 'Nicht gespeichert',
+  failedMessage:
+    'Deine Familie sieht diese Änderungen nicht. Sie bleiben auf diesem Handy, bis du sie erneut sendest oder verwirfst.',
   allSaved: 'Nichts mehr zu prüfen',
   discardTitle: 'Diese Änderung endgültig verwerfen?',
   expired:

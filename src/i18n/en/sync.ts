@@ -7,6 +7,8 @@ export const sync = {
   failedCount_other: '{{count}} changes couldn’t be saved.',
   review: 'Review',
   failedTitle: 'Couldn’t save',
+  failedMessage:
+    'Your family can’t see these changes. They stay on this phone until you retry or discard them.',
   allSaved: 'Nothing left to review',
   discardTitle: 'Discard this change for good?',
   expired: 'This change waited three months. Check that it’s still needed, then retry.',

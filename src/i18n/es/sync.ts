@@ -10,6 +10,8 @@ export const sync: Translation<typeof english> = {
   failedCount_other: 'No se pudieron guardar {{count}} cambios.',
   review: 'Revisar',
   failedTitle: 'No se pudo guardar',
+  failedMessage:
+    'Tu familia no ve estos cambios. Se quedan en este teléfono hasta que los reintentes o los descartes.',
   allSaved: 'No queda nada por revisar',
   discardTitle: '¿Descartar este cambio para siempre?',
   expired: 'Este cambio esperó tres meses. Comprueba si aún hace falta y reinténtalo.',
