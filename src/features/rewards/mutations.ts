@@ -86,9 +86,9 @@ export function approveRedemption(redemption: Redemption): void {
     id: redemption.id,
     effects: buildDecisionEffects(redemption, 'approved'),
     label: redemption.name,
+    undoMessage: i18n.t('rewards.approvedToast', { name: redemption.name }),
   });
   void playHaptic('success');
-  showToast(i18n.t('rewards.approvedToast', { name: redemption.name }));
 }
 
 export function rejectRedemption(redemption: Redemption): void {

@@ -53,6 +53,29 @@ test('offline, complete, Undo and complete give +8, −8, +8', async () => {
   expect(screen.getByRole('button', { name: 'Rewards, 8 points' })).toBeOnTheScreen();
 });
 
+test('Undo takes back the approval of a reward before it is sent', async () => {
+  const redemption = {
+    id: 'redemption',
+    reward_id: 'reward',
+    member_id: child.id,
+    name: 'Ice cream',
+    emoji: '🍦',
+    cost: 20,
+    status: 'pending' as const,
+    decided_by_id: null,
+    decided_at: null,
+    created_at: childsTask.created_at,
+  };
+  const records = { members: [{ ...child, points_balance: 20 }], redemptions: [redemption] };
+  const { replica } = await renderTasks(buildMember(), records);
+  await userEvent.press(screen.getByRole('button', { name: 'Approve: Ice cream' }));
+
+  await userEvent.press(await screen.findByText('Undo'));
+
+  expect(screen.getByRole('button', { name: 'Approve: Ice cream' })).toBeEnabled();
+  expect(replica.store.getState().unsentMutations).toEqual([]);
+});
+
 test('a child cannot reopen a task whose points are spent', async () => {
   const completed_at = new Date().toISOString();
   const task = { ...childsTask, status: 'approved' as const, awarded_points: 8, completed_at };
