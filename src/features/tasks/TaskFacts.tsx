@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { describePhoneTime } from './descriptions';
 import type { Task } from './types';
 
 import { Avatar, Card, Icon, Row } from '@/components';
 import { PointsBadge } from '@/features/rewards/public';
 import { getWallClock, toLocalDate } from '@/lib/calendarDates';
-import { formatClockTime, formatDate, formatTime } from '@/lib/dates';
+import { formatClockTime, formatDate } from '@/lib/dates';
 import { useFamily, useRecord, useTable } from '@/store/records';
 
 /** Who, when and how often, for the Task screen. */
@@ -23,7 +24,7 @@ export function TaskFacts({ task }: { task: Task }) {
         value={assignee?.display_name ?? t('tasks.nobody')}
         trailing={assignee && <Avatar member={assignee} />}
       />
-      {task.due_at !== null && <DueRow dueAt={new Date(task.due_at)} hasTime={task.has_due_time} />}
+      {task.due_at !== null && <DueRow task={task} dueAt={new Date(task.due_at)} />}
       {task.repeat !== 'none' && (
         <Row
           title={t(`tasks.repeats.${task.repeat}`)}
@@ -58,17 +59,15 @@ export function TaskFacts({ task }: { task: Task }) {
 }
 
 /** In the family's time zone. A traveller also sees the phone's time. */
-function DueRow({ dueAt, hasTime }: { dueAt: Date; hasTime: boolean }) {
+function DueRow({ task, dueAt }: { task: Task; dueAt: Date }) {
   const { t } = useTranslation();
-  const due = getWallClock(dueAt, useFamily().time_zone);
-  const familyTime = formatClockTime(due.time);
-  const phoneTime = formatTime(dueAt);
-  const isTravelling = hasTime && phoneTime !== familyTime;
+  const timeZone = useFamily().time_zone;
+  const due = getWallClock(dueAt, timeZone);
   return (
     <Row
       title={formatDate(toLocalDate(due.date), 'long')}
-      detail={isTravelling ? t('tasks.localTime', { time: phoneTime }) : undefined}
-      value={hasTime ? familyTime : undefined}
+      detail={describePhoneTime(task, timeZone, t) ?? undefined}
+      value={task.has_due_time ? formatClockTime(due.time) : undefined}
       leading={<Icon name="calendar-outline" />}
     />
   );

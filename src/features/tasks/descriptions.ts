@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Task } from './types';
 
 import { countDaysBetween, getWallClock, toLocalDate } from '@/lib/calendarDates';
-import { formatClockTime, formatRelativeDay } from '@/lib/dates';
+import { formatClockTime, formatRelativeDay, getPhoneTimeZone } from '@/lib/dates';
 import { joinDetails } from '@/lib/details';
 
 interface Clock {
@@ -32,6 +32,15 @@ export function describeDue(task: Task, { now, timeZone }: Clock, t: TFunction):
   return time ? `${day}, ${time}` : day;
 }
 
+/** "09:00 where you are", for a traveller. Null when the phone's clock matches the family's. */
+export function describePhoneTime(task: Task, timeZone: string, t: TFunction): string | null {
+  if (task.due_at === null || !task.has_due_time) return null;
+  const dueAt = new Date(task.due_at);
+  const { time } = getWallClock(dueAt, getPhoneTimeZone());
+  if (time === getWallClock(dueAt, timeZone).time) return null;
+  return t('tasks.localTime', { time: formatClockTime(time) });
+}
+
 /** The line under a task's title in a list. */
 export function describeTask(task: Task, clock: Clock, t: TFunction): string {
   if (task.status === 'done') return t('tasks.waitingForParent');
@@ -46,5 +55,5 @@ export function describeTask(task: Task, clock: Clock, t: TFunction): string {
   const due = describeDue(task, clock, t);
   // Lists put today's tasks under "Today", so a line with other content need not repeat it.
   const showsDue = due !== null && (traits.length === 0 || due !== t('tasks.dueToday'));
-  return joinDetails(showsDue && due, ...traits);
+  return joinDetails(showsDue && due, describePhoneTime(task, clock.timeZone, t), ...traits);
 }
