@@ -32,6 +32,7 @@ import {
   SectionHeader,
   Text,
 } from '@/components';
+import { LinkedText } from '@/features/chat/public';
 import { getLocalWallClock } from '@/lib/calendarDates';
 import { getPhoneTimeZone } from '@/lib/dates';
 import type { ScreenProps } from '@/lib/navigation';
@@ -96,7 +97,7 @@ function EventDetail({ event, date }: { event: CalendarEvent; date: string }) {
         <>
           <SectionHeader title={t('calendar.notes')} />
           <Card isPadded>
-            <Text selectable>{event.notes}</Text>
+            <LinkedText text={event.notes} selectable />
           </Card>
         </>
       )}

@@ -52,7 +52,6 @@ function NoteContent({ note }: { note: Note }) {
           {canEdit && (
             <IconButton
               icon="create-outline"
-              variant="filled"
               label={t('notes.editNote')}
               onPress={() => navigation.navigate('NoteEditor', { noteId: note.id })}
             />

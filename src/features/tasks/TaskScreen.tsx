@@ -21,6 +21,7 @@ import {
   Text,
   Touchable,
 } from '@/components';
+import { LinkedText } from '@/features/chat/public';
 import { MediaImage, useImagePicker } from '@/features/media/public';
 import { formatRelativeDay } from '@/lib/dates';
 import type { ScreenProps } from '@/lib/navigation';
@@ -64,11 +65,7 @@ function TaskDetail({ task }: { task: Task }) {
         <Text role="heading" variant="title">
           {task.title}
         </Text>
-        {task.notes !== '' && (
-          <Text selectable color="secondaryText">
-            {task.notes}
-          </Text>
-        )}
+        {task.notes !== '' && <LinkedText text={task.notes} selectable color="secondaryText" />}
         <View style={styles.badges}>
           <StatusBadge task={task} />
           <PendingBadge recordId={task.id} />
