@@ -6,6 +6,7 @@ import type { IconName } from '@/components';
 import { formatEventDate, getEventDestination } from '@/features/calendar/public';
 import { getLocalWallClock } from '@/lib/calendarDates';
 import { formatClockTime, formatRelativeDay, formatWeekday } from '@/lib/dates';
+import { joinDetails } from '@/lib/details';
 import type { Destination } from '@/lib/navigation';
 import { getTable, type Tables } from '@/lib/sync/records';
 import type { AccentName } from '@/theme';
@@ -72,7 +73,9 @@ export function presentResult(
         title: record.title,
         details: [
           getName(record.assignee_id),
-          record.status === 'open' ? formatDay(record.due_at) : t('common.done'),
+          record.status === 'open' && formatDay(record.due_at),
+          record.status === 'done' && t('tasks.waitingForParent'),
+          record.status === 'approved' && t('common.done'),
         ],
         destination: { name: 'Task', params: { taskId: record.id } },
       };
@@ -110,7 +113,12 @@ export function presentResult(
       };
     case 'school-periods': {
       const time = `${formatWeekday(record.weekday, 'long')}, ${formatClockTime(record.start_time)}`;
-      return presentSchoolRecord(record.child_id, 'timetable', record.subject, time);
+      return presentSchoolRecord(
+        record.child_id,
+        'timetable',
+        record.subject,
+        joinDetails(time, record.room),
+      );
     }
     case 'grades':
       return presentSchoolRecord(
