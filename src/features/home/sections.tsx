@@ -9,9 +9,9 @@ import { Avatar, Card, Row, SectionHeader } from '@/components';
 import { OccurrenceRow } from '@/features/calendar/public';
 import { ListRow } from '@/features/lists/public';
 import { NotificationRow, selectUnreadNotifications } from '@/features/notifications/public';
-import { PointsBadge, RedemptionRow } from '@/features/rewards/public';
+import { PointsBadge } from '@/features/rewards/public';
 import { type Routine, RoutineCard, RoutineRow } from '@/features/routines/public';
-import { ApprovalCard, type Task, TaskRow } from '@/features/tasks/public';
+import { DecisionCards, type Task, TaskRow } from '@/features/tasks/public';
 import { type Destination, openDestination } from '@/lib/navigation';
 import { useNow } from '@/lib/useNow';
 import { useActiveMembers, useRecords, useTable } from '@/store/records';
@@ -92,20 +92,12 @@ export function TasksSection({ tasks }: { tasks: Task[] }) {
 }
 
 export function ApprovalsSection({ agenda: { submittedTasks, redemptions } }: { agenda: Agenda }) {
-  const { t } = useTranslation();
   if (submittedTasks.length + redemptions.length === 0) return null;
   return (
-    <>
-      <SectionHeader title={t('home.waiting')} />
-      {submittedTasks.slice(0, MAX_PREVIEW_COUNT).map((task) => (
-        <ApprovalCard key={task.id} task={task} />
-      ))}
-      {redemptions.slice(0, MAX_PREVIEW_COUNT).map((redemption) => (
-        <Card key={redemption.id}>
-          <RedemptionRow redemption={redemption} />
-        </Card>
-      ))}
-    </>
+    <DecisionCards
+      tasks={submittedTasks.slice(0, MAX_PREVIEW_COUNT)}
+      redemptions={redemptions.slice(0, MAX_PREVIEW_COUNT)}
+    />
   );
 }
 

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApprovalCard } from './ApprovalCard';
+import { DecisionCards } from './DecisionCards';
 import { TaskRow } from './TaskRow';
 import { canCreateTasks } from './permissions';
 import { filterByAssignee, getTasksAwaitingApproval, groupOpenTasks } from './selectors';
 
-import { Card, EmptyState, getRecordId, GroupedList, SectionHeader } from '@/components';
-import { getPendingRedemptions, RedemptionRow } from '@/features/rewards/public';
+import { EmptyState, getRecordId, GroupedList } from '@/components';
+import { getPendingRedemptions } from '@/features/rewards/public';
 import { isParent } from '@/lib/roles';
 import { useFamilyClock } from '@/store/familyClock';
 import { useCurrentMember, useRecords } from '@/store/records';
@@ -36,23 +36,12 @@ export function OpenTaskList(props: { assigneeId: string | null; onCreate(): voi
       items: canApprove ? [] : submittedTasks,
     },
   ];
-  const decisions = (
-    <>
-      <SectionHeader title={t('rewards.waitingForYou')} />
-      {submittedTasks.map((task) => (
-        <ApprovalCard key={task.id} task={task} />
-      ))}
-      {requests.map((redemption) => (
-        <Card key={redemption.id}>
-          <RedemptionRow redemption={redemption} />
-        </Card>
-      ))}
-    </>
-  );
 
   return (
     <GroupedList
-      header={hasDecisions ? decisions : undefined}
+      header={
+        hasDecisions ? <DecisionCards tasks={submittedTasks} redemptions={requests} /> : undefined
+      }
       sections={sections}
       getKey={getRecordId}
       renderItem={(task) => <TaskRow task={task} />}

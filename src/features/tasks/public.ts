@@ -1,4 +1,4 @@
-export { ApprovalCard } from './ApprovalCard';
+export { DecisionCards } from './DecisionCards';
 export { getOpenTasks, getTasksAwaitingApproval } from './selectors';
 export { TaskRow } from './TaskRow';
 export type { Task } from './types';

@@ -16,7 +16,6 @@ export const home: Translation<typeof english> = {
   toApprove: 'Za odobrenje',
   points: 'Bodovi',
   routines: 'Rutine',
-  waiting: 'Čeka na tebe',
   sharedLists: 'Podijeljeno s tobom',
   unread: 'Novo za tebe',
   all: 'Sve',

@@ -16,7 +16,6 @@ export const home: Translation<typeof english> = {
   toApprove: 'Zu prüfen',
   points: 'Punkte',
   routines: 'Routinen',
-  waiting: 'Wartet auf dich',
   sharedLists: 'Mit dir geteilt',
   unread: 'Neu für dich',
   all: 'Alle',

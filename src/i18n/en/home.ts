@@ -13,7 +13,6 @@ export const home = {
   toApprove: 'To approve',
   points: 'Points',
   routines: 'Routines',
-  waiting: 'Waiting for you',
   sharedLists: 'Shared with you',
   unread: 'New for you',
   all: 'All',

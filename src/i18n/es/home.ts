@@ -16,7 +16,6 @@ export const home: Translation<typeof english> = {
   toApprove: 'Por aprobar',
   points: 'Puntos',
   routines: 'Rutinas',
-  waiting: 'Pendiente de ti',
   sharedLists: 'Compartido contigo',
   unread: 'Novedades',
   all: 'Todo',

@@ -21,7 +21,7 @@ export const rewards: Translation<typeof english> = {
   moreFor_one: 'Falta {{count}} para «{{name}}»',
   moreFor_other: 'Faltan {{count}} para «{{name}}»',
   requested: 'Espera respuesta',
-  waitingForYou: 'Esperan tu respuesta',
+  waitingForYou: 'Pendiente de ti',
   wouldLike: '{{name}} lo ha pedido',
   needsMore_one: 'A {{name}} le falta {{count}} punto',
   needsMore_other: 'A {{name}} le faltan {{count}} puntos',
