@@ -27,13 +27,13 @@ ROUTES = {
 }
 
 
-@pytest.fixture
-def parent(filled_demo):
+@pytest.fixture(params=["parent", "child", "service_worker"])
+def member(request, filled_demo):
     # Like Django's test client, keep the test's connection open across requests.
     request_signals = [signals.request_started, signals.request_finished]
     for signal in request_signals:
         signal.disconnect(close_old_connections)
-    yield filled_demo.parent
+    yield getattr(filled_demo, request.param)
     for signal in request_signals:
         signal.connect(close_old_connections)
 
@@ -45,7 +45,10 @@ def insert_real_ids(case, member):
         return
     case.path_parameters = {**(case.path_parameters or {}), "family_id": str(member.family_id)}
     if route.has_record_id:
-        case.path_parameters["id"] = str(list_visible_records(route.collection, member)[0].id)
+        # Where member sees no record, a hidden one takes the route to its refusal.
+        records = list_visible_records(route.collection, member)
+        hidden_records = route.collection.model.objects.filter(family_id=member.family_id)
+        case.path_parameters["id"] = str((records or hidden_records)[0].id)
     for name, field in route.get_writable_fields(member).items():
         is_reference = isinstance(field, RecordIdField | MemberIdsField)
         if is_reference and isinstance(case.body, dict) and name in case.body:
@@ -55,10 +58,10 @@ def insert_real_ids(case, member):
 @pytest.mark.usefixtures("apple")
 @schema.parametrize()
 @hypothesis.settings(max_examples=20, deadline=None, suppress_health_check=hypothesis.HealthCheck)
-def test_response_is_documented_and_no_server_error(case, parent):
+def test_response_is_documented_and_no_server_error(case, member):
     with transaction.atomic():
-        insert_real_ids(case, parent)
-        token = issue_tokens(parent.user)["access_token"]
+        insert_real_ids(case, member)
+        token = issue_tokens(member.user)["access_token"]
         headers = {"Authorization": f"Bearer {token}", "Accept-Encoding": "identity"}
         response = case.call(app=application, headers=headers)
         transaction.set_rollback(True)
