@@ -1,12 +1,15 @@
 import { AuthRequest, makeRedirectUri, Prompt } from 'expo-auth-session';
 
 import { i18n } from '@/i18n';
+import { OfflineError } from '@/lib/api/errors';
 import { CLIENT_ID, exchangeCode } from '@/lib/api/tokens';
 import { refreshMe } from '@/lib/session';
 import { getServices } from '@/platform/services';
+import { useConnection } from '@/store/connection';
 
 /** Runs the authorization-code flow with PKCE in the system browser. Closing it is no error. */
 export async function signIn(): Promise<void> {
+  if (!useConnection.getState().isConnected) throw new OfflineError();
   const request = new AuthRequest({
     clientId: CLIENT_ID,
     redirectUri: makeRedirectUri({ scheme: 'porchlight', path: 'oauth' }),
