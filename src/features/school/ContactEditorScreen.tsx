@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
-import { isPhoneNumber } from './contactLinks';
+import { isEmailAddress, isPhoneNumber } from './contactLinks';
 import { buildNewRecordFields } from './mutations';
 import { useEditedRecord } from './useEditedRecord';
 
@@ -21,7 +21,7 @@ const schema = z.object({
     () => ({ message: i18n.t('school.contacts.invalidPhone') }),
   ),
   email: optionalText(254).refine(
-    (text) => text === '' || /^[^\s@]+@[^\s@]+\.[^\s@]{2,}$/.test(text),
+    (text) => text === '' || isEmailAddress(text),
     () => ({ message: i18n.t('school.contacts.invalidEmail') }),
   ),
 });
@@ -76,6 +76,7 @@ export function ContactEditorScreen({ route }: ScreenProps<'SchoolContactEditor'
           name="phone"
           icon="call-outline"
           label={t('school.contacts.phone')}
+          placeholder={t('members.optional')}
           keyboardType="phone-pad"
         />
         <TextField
@@ -83,6 +84,7 @@ export function ContactEditorScreen({ route }: ScreenProps<'SchoolContactEditor'
           name="email"
           icon="mail-outline"
           label={t('school.contacts.email')}
+          placeholder={t('members.optional')}
           keyboardType="email-address"
           autoCapitalize="none"
           autoCorrect={false}

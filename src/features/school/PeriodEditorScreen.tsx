@@ -137,6 +137,7 @@ function PeriodEditor(props: ScreenParams['PeriodEditor'] & { period?: SchoolPer
           name="room"
           icon="location-outline"
           label={t('school.timetable.room')}
+          placeholder={t('members.optional')}
         />
       </Card>
       <Card>

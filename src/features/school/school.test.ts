@@ -1,4 +1,4 @@
-import { getMailUrl, getPhoneUrl, isPhoneNumber } from './contactLinks';
+import { getMailUrl, getPhoneUrl, isEmailAddress, isPhoneNumber } from './contactLinks';
 import { groupGrades } from './grades';
 import { getSubjectAccent, getSubjects, suggestSubjects } from './subjects';
 import { getTimeSlots, getWeekdaysFrom, isInProgress, suggestNextSlot } from './timetable';
@@ -124,6 +124,15 @@ describe('contacts', () => {
 
   test.each(['ask the office', '()-', '*21*123#'])('%s is no phone number', (text) => {
     expect(isPhoneNumber(text)).toBe(false);
+  });
+
+  test.each([
+    ["a.o'neil+7b@grundschule-münchen.de", true],
+    ['jörg@example.org', false],
+    ['office@example..org', false],
+    ['office@example.org.', false],
+  ])('%s is an email address: %s', (text, expected) => {
+    expect(isEmailAddress(text)).toBe(expected);
   });
 
   test('an address cannot add headers to a mail', () => {
