@@ -59,7 +59,6 @@ export function MessageComposer({ threadId, onSent }: { threadId: string; onSent
         />
         <TextInput
           multiline
-
           label={t('chat.message')}
           placeholder={t('chat.message')}
           value={text}

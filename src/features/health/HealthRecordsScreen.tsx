@@ -59,8 +59,8 @@ export function HealthRecordsScreen({ route }: ScreenProps<'HealthRecords'>) {
         renderItem={(item) => <HealthItemRow item={item} today={today} />}
         empty={
           <EmptyState
-            icon={ITEM_ICONS[type].name}
-            color={ITEM_ICONS[type].color}
+            icon="clipboard-outline"
+            color="health"
             title={t('health.nothingFor', { name: member.display_name })}
             message={t(canEdit ? `health.${type}.emptyMessage` : 'health.parentsAdd')}
             action={canEdit ? addAction : undefined}

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const transfer: Translation<typeof english> = {
   import: {
-    title: 'Kalender importieren',
+    title: 'Kalenderimport',
     heading: 'Bring deinen Kalender mit',
     intro:
       'Wähle eine .ics-Datei mit bis zu 10 MB und 10.000 Terminen. Du siehst eine Vorschau, bevor etwas hinzugefügt wird.',
@@ -71,7 +71,7 @@ export const transfer: Translation<typeof english> = {
     openCalendar: 'Kalender öffnen',
   },
   export: {
-    title: 'Meine Daten exportieren',
+    title: 'Datenexport',
     heading: 'Deine Daten gehören dir',
     intro: 'Hol dir eine ZIP-Datei mit allem, was du in {{family}} sehen kannst, samt Verlauf.',
     create: 'Export erstellen',

@@ -40,7 +40,7 @@ header img { display: block; margin: auto; }
 header p { margin: 0; font-size: 22px; font-weight: 600; }
 main { width: min(100% - 32px, 440px); margin: -32px auto 0; padding: 24px; border-radius: 20px; background: var(--surface); overflow-wrap: anywhere; }
 footer { display: flex; justify-content: center; gap: 16px; padding: 8px; font-size: 14px; }
-h1 { margin: 0 0 16px; font-size: 22px; line-height: 1.25; }
+h1 { margin: 0 0 16px; font-size: min(22px, 6vw); line-height: 1.25; }
 h2 { margin: 24px 0 8px; font-size: 18px; }
 a { color: var(--primary); font-weight: 600; }
 footer a, a.action { display: block; padding: 13px 4px; text-align: center; text-decoration: none; }
