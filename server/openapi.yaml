@@ -7596,8 +7596,8 @@ components:
       - key
     Member:
       type: object
-      description: permissions, birth_year and points_balance are null except for
-        parents and the member.
+      description: Only parents and the member get username, permissions, birth_year
+        and points_balance.
       properties:
         id:
           type: string
@@ -7607,6 +7607,12 @@ components:
           format: uuid
           readOnly: true
           nullable: true
+        username:
+          type: string
+          nullable: true
+          description: Null unless the member signs in with a username. An email address
+            is never sent.
+          readOnly: true
         role:
           enum:
           - parent
@@ -7680,10 +7686,11 @@ components:
       - role
       - status
       - user_id
+      - username
     MemberRequest:
       type: object
-      description: permissions, birth_year and points_balance are null except for
-        parents and the member.
+      description: Only parents and the member get username, permissions, birth_year
+        and points_balance.
       properties:
         id:
           type: string
@@ -8599,8 +8606,8 @@ components:
           type: boolean
     PatchedMemberRequest:
       type: object
-      description: permissions, birth_year and points_balance are null except for
-        parents and the member.
+      description: Only parents and the member get username, permissions, birth_year
+        and points_balance.
       properties:
         display_name:
           type: string

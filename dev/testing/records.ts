@@ -15,6 +15,7 @@ export function buildMember(fields: Partial<Member> = {}): Member {
     role: 'parent',
     status: 'active',
     is_deleted: false,
+    username: null,
     display_name: 'Amina',
     color: 'magenta',
     emoji: '👩',

@@ -1,4 +1,4 @@
-from porchlight.families.selectors import get_visible_families, get_visible_members
+from porchlight.families.selectors import get_visible_families
 from porchlight.members import selectors
 from porchlight.members.serializers.families import FamilySerializer
 from porchlight.members.serializers.invites import InviteSerializer
@@ -7,7 +7,9 @@ from porchlight.members.services.invites import expire_obsolete_invites
 from porchlight.sync.registry import Collection
 
 FAMILIES = Collection("families", FamilySerializer, get_visible_families, is_flat=False)
-MEMBERS = Collection("members", MemberSerializer, get_visible_members, is_flat=False)
+MEMBERS = Collection(
+    "members", MemberSerializer, selectors.get_members_with_accounts, is_flat=False
+)
 INVITES = Collection(
     "invites",
     InviteSerializer,

@@ -4,6 +4,7 @@ from django.utils import timezone
 from porchlight.accounts.models import User
 from porchlight.core.validators import get_time_zone_names
 from porchlight.families.models import Member, MemberStatus, Role
+from porchlight.families.selectors import get_visible_members
 from porchlight.members.models import Invite
 
 TIME_ZONE_REGIONS = (
@@ -26,6 +27,10 @@ def get_memberships(user: User) -> QuerySet[Member]:
         .select_related("family")
         .order_by("created_at")
     )
+
+
+def get_members_with_accounts(member: Member) -> QuerySet[Member]:
+    return get_visible_members(member).select_related("user")
 
 
 def has_child_membership(user: User) -> bool:

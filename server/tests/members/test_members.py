@@ -69,6 +69,19 @@ def test_invalid_profile_field_gets_a_field_error(demo, parent_client, name, val
     assert list(response.json()["fields"]) == [name]
 
 
+def test_parent_gets_a_childs_username(demo, parent_client):
+    member = parent_client.pull_records("members")[str(demo.child.id)]
+
+    assert member["username"] == demo.child.user.username
+
+
+@pytest.mark.parametrize(("reader_name", "member_name"), [("adult", "child"), ("parent", "adult")])
+def test_other_logins_are_not_sent(demo, reader_name, member_name):
+    members = FamilyClient(getattr(demo, reader_name)).pull_records("members")
+
+    assert members[str(getattr(demo, member_name).id)]["username"] is None
+
+
 def test_role_change_resets_permissions(demo, parent_client):
     post_role(parent_client, demo.co_parent, "adult")
 

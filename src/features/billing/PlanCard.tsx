@@ -5,7 +5,7 @@ import { describePlanStatus } from './descriptions';
 import { usePlan } from './usePlan';
 
 import { Card, IconTile, Row, type RowProps } from '@/components';
-import { hasRole } from '@/lib/roles';
+import { isHouseholdAdult } from '@/lib/roles';
 import { useCurrentMember } from '@/store/records';
 
 export function PlanRow(props: Pick<RowProps, 'onPress' | 'hasChevron' | 'trailing'>) {
@@ -26,7 +26,7 @@ export function PlanRow(props: Pick<RowProps, 'onPress' | 'hasChevron' | 'traili
 /** The family's plan, under the tiles on More. Children and guests are shown no offer. */
 export function PlanCard() {
   const navigation = useNavigation();
-  if (!hasRole(useCurrentMember(), 'parent', 'co_parent', 'adult')) return null;
+  if (!isHouseholdAdult(useCurrentMember())) return null;
   return (
     <Card>
       <PlanRow hasChevron onPress={() => navigation.navigate('Subscription')} />

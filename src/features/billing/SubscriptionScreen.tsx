@@ -8,7 +8,7 @@ import { OutcomeNotice } from './OutcomeNotice';
 import { PlanRow } from './PlanCard';
 import { TierTable } from './TierTable';
 import { describeLimit } from './descriptions';
-import { findUpgradeTier, isOwner as isFamilyOwner } from './selectors';
+import { findUpgradeTier } from './selectors';
 import { usePlan } from './usePlan';
 import { usePurchaseFlow } from './usePurchaseFlow';
 
@@ -16,6 +16,7 @@ import { Badge, Button, Card, EmptyState, Notice, Row, Screen, Text } from '@/co
 import { openLegalPage } from '@/features/onboarding/legalPages';
 import type { ScreenProps } from '@/lib/navigation';
 import type { PaidTier } from '@/lib/products';
+import { isOwner as isFamilyOwner } from '@/lib/roles';
 import { getServices } from '@/platform/services';
 import { useIsOffline } from '@/store/connection';
 import { useOnlineAction } from '@/store/onlineAction';
@@ -28,7 +29,7 @@ export function SubscriptionScreen({ route }: ScreenProps<'Subscription'>) {
   const navigation = useNavigation();
   const { billing } = getServices();
   const { family, tier, subscription, isOwner } = usePlan();
-  const owner = useActiveMembers().find((member) => isFamilyOwner(family, member));
+  const owner = useActiveMembers().find((member) => isFamilyOwner(member, family));
   const isOffline = useIsOffline();
   const flow = usePurchaseFlow(tier);
   const manage = useOnlineAction(billing.openManagement);

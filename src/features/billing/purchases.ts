@@ -1,9 +1,10 @@
 /** Buying and restoring. A transaction is finished only after the server has recorded it. */
-import { isInForce, isOwner } from './selectors';
+import { isInForce } from './selectors';
 
 import { callApi } from '@/lib/api/client';
 import { ApiError, NetworkError } from '@/lib/api/errors';
 import { type PaidTier, type ProductId, PRODUCTS } from '@/lib/products';
+import { isOwner } from '@/lib/roles';
 import type { Replica } from '@/lib/sync/Replica';
 import { getTable } from '@/lib/sync/records';
 import type { StoreTransaction } from '@/platform/interfaces/billing';
@@ -101,7 +102,7 @@ export function isOwnedReplica({ store, familyId, memberId }: Replica): boolean 
   const { tables } = store.getState();
   const family = getTable(tables, 'families').get(familyId);
   const member = getTable(tables, 'members').get(memberId);
-  return family !== undefined && member !== undefined && isOwner(family, member);
+  return family !== undefined && member !== undefined && isOwner(member, family);
 }
 
 /** Records a transaction that completed without a tap: a renewal, an approval, or a lost purchase. */

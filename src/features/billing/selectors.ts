@@ -1,4 +1,4 @@
-import type { Family, Member, Schemas } from '@/lib/api/types';
+import type { Family, Schemas } from '@/lib/api/types';
 import { isHigherTier, type PaidTier, PRODUCTS, type Tier } from '@/lib/products';
 import { getEffectiveTier, type LimitName } from '@/lib/tiers';
 import { compareTimestamps } from '@/lib/timestamps';
@@ -6,10 +6,6 @@ import { compareTimestamps } from '@/lib/timestamps';
 export type Subscription = Schemas['Subscription'];
 
 export const PAID_TIERS: readonly PaidTier[] = ['premium', 'family_plus'];
-
-export function isOwner(family: Family, member: Member): boolean {
-  return member.user_id === family.owner_user_id;
-}
 
 export function isInForce({ status }: Subscription): boolean {
   return status === 'active' || status === 'grace_period';

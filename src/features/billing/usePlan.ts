@@ -1,5 +1,6 @@
-import { findCurrentSubscription, isOwner } from './selectors';
+import { findCurrentSubscription } from './selectors';
 
+import { isOwner } from '@/lib/roles';
 import { getEffectiveTier } from '@/lib/tiers';
 import { useNow } from '@/lib/useNow';
 import { useCurrentMember, useFamily, useRecords } from '@/store/records';
@@ -11,6 +12,6 @@ export function usePlan() {
     family,
     tier,
     subscription: findCurrentSubscription(tier, useRecords('subscriptions')),
-    isOwner: isOwner(family, useCurrentMember()),
+    isOwner: isOwner(useCurrentMember(), family),
   };
 }

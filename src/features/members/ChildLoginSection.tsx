@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { createInvite } from './requests';
+import { hasEmailLogin } from './roles';
 import { selectOpenInvites } from './selectors';
 
 import { Card, Icon, Row, SectionHeader } from '@/components';
@@ -26,7 +27,7 @@ export function ChildLoginSection({ child }: { child: Member }) {
     <>
       <SectionHeader isQuiet title={t('members.login')} />
       <Card>
-        {child.user_id === null ? (
+        {child.user_id === null && (
           <Row
             title={t('members.addLogin')}
             detail={t('members.addLoginDetail')}
@@ -34,9 +35,18 @@ export function ChildLoginSection({ child }: { child: Member }) {
             hasChevron
             onPress={attachment.run}
           />
-        ) : (
+        )}
+        {hasEmailLogin(child) && (
+          <Row
+            title={t('members.emailLogin')}
+            detail={t('members.emailLoginDetail')}
+            leading={<Icon name="mail-outline" />}
+          />
+        )}
+        {child.username !== null && (
           <Row
             title={t('members.password.title')}
+            detail={t('members.username', { username: child.username })}
             leading={<Icon name="key-outline" />}
             hasChevron
             onPress={() => navigation.navigate('ChildPassword', { memberId: child.id })}

@@ -82,6 +82,7 @@ export function DeletionForm(props: DeletionFormProps) {
           name="confirmation"
           label={t('members.deletion.confirmation')}
           icon="create-outline"
+          placeholder={t('members.deletion.placeholder')}
           hint={t('members.deletion.irreversible')}
           autoCapitalize="characters"
           autoComplete="off"

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { TransferOwnershipSheet } from './TransferOwnershipSheet';
 import { sendFamilyWrite } from './requests';
-import { isOwner } from './roles';
 import { describeTimeZone } from './timeZones';
 
 import { Card, Icon, Notice, Row, Screen } from '@/components';
-import { isParent } from '@/lib/roles';
+import { isOwner, isParent } from '@/lib/roles';
 import { askConfirmation } from '@/store/confirmation';
 import { useOnlineAction } from '@/store/onlineAction';
 import { useActiveMembers, useCurrentMember, useFamily } from '@/store/records';

@@ -7,6 +7,7 @@ import { z } from 'zod/v3';
 
 import { ColorPicker, MEMBER_COLORS } from './ColorPicker';
 import { sendFamilyWrite } from './requests';
+import { MAX_DISPLAY_NAME_LENGTH } from './types';
 
 import {
   Avatar,
@@ -24,7 +25,6 @@ import { integerText, requiredText } from '@/lib/validation';
 import { updateRecord } from '@/store/mutations';
 import { useActiveMembers, useCurrentMember, useRecord } from '@/store/records';
 
-const MAX_NAME_LENGTH = 60;
 const MIN_BIRTH_YEAR = 1900;
 const PERSON_EMOJIS =
   '👩 👨 🧔 👵 👴 👧 👦 👶 🦊 🐻 🐼 🦉 🦖 🦄 🐙 🦋 🐝 🐬 🌻 🌈 🚀 ⚽ 🎸 🎨'.split(' ');
@@ -34,7 +34,7 @@ type Profile = Pick<Member, 'display_name' | 'color' | 'emoji' | 'birth_year'>;
 
 function createSchema() {
   return z.object({
-    display_name: requiredText(MAX_NAME_LENGTH),
+    display_name: requiredText(MAX_DISPLAY_NAME_LENGTH),
     birth_year: integerText(MIN_BIRTH_YEAR, new Date().getFullYear(), { isOptional: true }),
     color: z.enum(MEMBER_COLORS),
     emoji: z.string(),

@@ -6,7 +6,7 @@ import { ChildLoginSection } from './ChildLoginSection';
 import { PermissionsSection } from './PermissionsSection';
 import { RoleSection } from './RoleSection';
 import { sendFamilyWrite } from './requests';
-import { canEditProfile, isOwner } from './roles';
+import { canEditProfile } from './roles';
 
 import {
   Avatar,
@@ -23,7 +23,7 @@ import {
 import { DirectMessageSettings } from '@/features/chat/public';
 import type { Member } from '@/lib/api/types';
 import type { ScreenProps } from '@/lib/navigation';
-import { hasRole, isParent } from '@/lib/roles';
+import { hasRole, isOwner, isParent } from '@/lib/roles';
 import { askConfirmation } from '@/store/confirmation';
 import { useOnlineAction } from '@/store/onlineAction';
 import { useCurrentMember, useFamily, useRecord } from '@/store/records';

@@ -66,3 +66,15 @@ test('a child whose records are erased is not listed', async () => {
 
   expect(screen.queryByText('Removed children')).toBeNull();
 });
+
+test.each([
+  ['lena', 'Username: lena'],
+  [null, 'Signs in with an email address'],
+])('the page of a child whose username is %s says "%s"', async (username, expectedText) => {
+  const child = buildMember({ role: 'child', username });
+  const destination = { name: 'Member', params: { memberId: child.id } } as const;
+
+  await renderApp({ records: { members: [child] }, destination });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});

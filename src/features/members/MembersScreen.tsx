@@ -3,7 +3,7 @@ import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RoleTile } from './RoleTile';
-import { type Invite, isOwner } from './roles';
+import type { Invite } from './roles';
 import {
   formatInviteCode,
   groupMembers,
@@ -26,7 +26,7 @@ import {
 import type { Member } from '@/lib/api/types';
 import { formatDate } from '@/lib/dates';
 import { joinDetails } from '@/lib/details';
-import { isParent } from '@/lib/roles';
+import { isOwner, isParent } from '@/lib/roles';
 import { ensureCapacity, getEffectiveTier } from '@/lib/tiers';
 import { useNow } from '@/lib/useNow';
 import {

@@ -1,6 +1,6 @@
 import type { IconName } from '@/components';
 import type { Family, Member, Role, Schemas } from '@/lib/api/types';
-import { isParent } from '@/lib/roles';
+import { isOwner, isParent } from '@/lib/roles';
 import type { AccentName } from '@/theme';
 
 export type Invite = Schemas['Invite'];
@@ -32,8 +32,9 @@ const ADJUSTABLE_PERMISSIONS: Partial<Record<Role, PermissionName[]>> = {
   service_worker: ['chat_enabled'],
 };
 
-export function isOwner(member: Member, family: Family): boolean {
-  return member.user_id === family.owner_user_id;
+/** Accurate for parents, who are the only ones to receive another member's username. */
+export function hasEmailLogin(member: Member): boolean {
+  return member.user_id !== null && member.username === null;
 }
 
 export function getAdjustablePermissions(member: Member): PermissionName[] {
@@ -42,7 +43,7 @@ export function getAdjustablePermissions(member: Member): PermissionName[] {
 
 /** The member's own role and those that they can be given. Nobody is changed to child. */
 export function getSelectableRoles(member: Member, family: Family): Role[] {
-  if (member.user_id === null || isOwner(member, family)) return [member.role];
+  if (!hasEmailLogin(member) || isOwner(member, family)) return [member.role];
   return INVITE_ROLES.filter((role) => role !== 'child' || role === member.role);
 }
 

@@ -49,6 +49,7 @@ test('an adult is offered neither the child role nor the pet role', () => {
 test.each([
   ['the owner', owner],
   ['a child without a login', buildMember({ role: 'child', user_id: null })],
+  ['a child with a username', buildMember({ role: 'child', username: 'lena' })],
 ])('%s is offered no other role', (_name, member) => {
   expect(getSelectableRoles(member, family)).toEqual([member.role]);
 });

@@ -1,6 +1,7 @@
-import { type Invite, isOwner } from './roles';
+import type { Invite } from './roles';
 
 import type { Family, Member, Role } from '@/lib/api/types';
+import { isOwner } from '@/lib/roles';
 import { getRecords, getTable, type Tables } from '@/lib/sync/records';
 import { compareTimestamps } from '@/lib/timestamps';
 

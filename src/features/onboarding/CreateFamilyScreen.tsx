@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
-import { MAX_DISPLAY_NAME_LENGTH, OnboardingForm } from './OnboardingForm';
+import { OnboardingForm } from './OnboardingForm';
 
 import { showFormError, TextField, useZodForm } from '@/components';
+import { MAX_DISPLAY_NAME_LENGTH } from '@/features/members/public';
 import { callApi } from '@/lib/api/client';
 import { getPhoneTimeZone } from '@/lib/dates';
 import { refreshMe } from '@/lib/session';

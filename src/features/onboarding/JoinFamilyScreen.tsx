@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
-import { MAX_DISPLAY_NAME_LENGTH, OnboardingForm } from './OnboardingForm';
+import { OnboardingForm } from './OnboardingForm';
 
 import { showFormError, TextField, useZodForm } from '@/components';
+import { MAX_DISPLAY_NAME_LENGTH } from '@/features/members/public';
 import { i18n } from '@/i18n';
 import { callApi, getErrorMessage } from '@/lib/api/client';
 import { ApiError } from '@/lib/api/errors';

@@ -3,8 +3,6 @@ import { type FieldValues, useFormState, type UseFormReturn } from 'react-hook-f
 
 import { Button, Card, Notice, Screen, Text } from '@/components';
 
-export const MAX_DISPLAY_NAME_LENGTH = 60;
-
 interface OnboardingFormProps<Values extends FieldValues> {
   title: string;
   introduction: string;

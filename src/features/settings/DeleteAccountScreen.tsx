@@ -6,13 +6,13 @@ import { Button, EmptyState, Screen } from '@/components';
 import {
   type Consequence,
   DeletionForm,
-  isOwner,
   requiresTransfer,
   TransferOwnershipSheet,
   useMemberships,
 } from '@/features/members/public';
 import { callApi } from '@/lib/api/client';
 import type { Family } from '@/lib/api/types';
+import { isOwner } from '@/lib/roles';
 import { endSession, switchFamily } from '@/lib/session';
 import { useSession } from '@/store/session';
 import { showToast } from '@/store/toast';

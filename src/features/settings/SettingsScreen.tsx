@@ -18,7 +18,7 @@ import { useOpenMembership } from '@/features/members/public';
 import { openLegalPage } from '@/features/onboarding/legalPages';
 import { signOut } from '@/features/onboarding/signOut';
 import { openDestination } from '@/lib/navigation';
-import { isParent } from '@/lib/roles';
+import { isHouseholdAdult } from '@/lib/roles';
 import { useSession } from '@/store/session';
 
 type LinkedScreen =
@@ -36,7 +36,6 @@ export function SettingsScreen() {
   const member = useOpenMembership()?.member;
   if (!me) return null;
   const isChild = member?.role === 'child';
-  const isHouseholdAdult = !!member && (isParent(member) || member.role === 'adult');
 
   return (
     <Screen title={t('more.settings')}>
@@ -76,14 +75,14 @@ export function SettingsScreen() {
               title={t('members.family.title')}
               screen="FamilySettings"
             />
-            {isHouseholdAdult && (
+            {isHouseholdAdult(member) && (
               <LinkRow
                 icon="sparkles-outline"
                 title={t('settings.subscription')}
                 screen="Subscription"
               />
             )}
-            {isHouseholdAdult && (
+            {isHouseholdAdult(member) && (
               <LinkRow
                 icon="calendar-outline"
                 title={t('settings.importCalendar')}

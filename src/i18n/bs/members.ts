@@ -103,6 +103,9 @@ export const members: Translation<typeof english> = {
     safety_enabled: 'Roditelji mogu tražiti lokaciju. Kad ovo isključiš, ona se briše.',
   },
   login: 'Prijava',
+  username: 'Korisničko ime: {{username}}',
+  emailLogin: 'Prijavljuje se e-mail adresom',
+  emailLoginDetail: 'Zaboravljena lozinka mijenja se putem e-maila.',
   addLogin: 'Dodaj prijavu',
   addLoginDetail: 'Za vlastiti telefon. Bodovi i historija ostaju.',
   password: {
@@ -154,6 +157,7 @@ export const members: Translation<typeof english> = {
   },
   deletion: {
     confirmation: 'Upiši DELETE za potvrdu',
+    placeholder: 'Upiši ovdje',
     irreversible: 'Ovo se ne može poništiti.',
     shared: 'Dijeljeni događaji, liste i bilješke ostaju porodici, pod imenom „Bivši član“.',
     billing: 'Brisanje ne otkazuje pretplatu. Trgovina nastavlja naplatu dok je tamo ne otkažeš.',

@@ -29,7 +29,7 @@ export const members: Translation<typeof english> = {
     parent: 'Kümmert sich um Mitglieder, Schule, Gesundheit und Sicherheit.',
     co_parent: 'Darf alles wie ein Elternteil, außer das Abo ändern und die Familie löschen.',
     adult: 'Kalender, Aufgaben, Listen, Notizen und Chat.',
-    child: 'Eigene Aufgaben, Routinen und Belohnungen. Den Rest bestimmen die Eltern.',
+    child: 'Eigene Aufgaben und Punkte. Den Rest regeln die Eltern.',
     service_worker: 'Betreut oder putzt. Sieht nur Zugewiesenes und Geteiltes.',
     observer: 'Liest den Kalender und geteilte Listen.',
     pet: 'Ohne Zugang. Mit Aufgaben, Terminen und Gesundheit.',
@@ -102,6 +102,9 @@ export const members: Translation<typeof english> = {
     safety_enabled: 'Eltern können den Standort anfragen. Ausschalten löscht ihn.',
   },
   login: 'Zugang',
+  username: 'Benutzername: {{username}}',
+  emailLogin: 'Anmeldung mit E-Mail-Adresse',
+  emailLoginDetail: 'Ein neues Passwort gibt es per E-Mail.',
   addLogin: 'Zugang hinzufügen',
   addLoginDetail: 'Fürs eigene Handy. Punkte und Verlauf bleiben.',
   password: {
@@ -157,6 +160,7 @@ export const members: Translation<typeof english> = {
   },
   deletion: {
     confirmation: 'Gib zur Bestätigung DELETE ein',
+    placeholder: 'Hier eingeben',
     irreversible: 'Das lässt sich nicht rückgängig machen.',
     shared:
       'Geteilte Termine, Listen und Notizen bleiben unter „Ehemaliges Mitglied“ bei der Familie.',

@@ -98,6 +98,9 @@ export const members = {
     safety_enabled: 'Parents can ask for the location. Off erases it.',
   },
   login: 'Login',
+  username: 'Username: {{username}}',
+  emailLogin: 'Signs in with an email address',
+  emailLoginDetail: 'A forgotten password is reset by email.',
   addLogin: 'Add a login',
   addLoginDetail: 'For their own phone. Points and history stay.',
   password: {
@@ -150,6 +153,7 @@ export const members = {
   },
   deletion: {
     confirmation: 'Type DELETE to confirm',
+    placeholder: 'Type here',
     irreversible: 'This can’t be undone.',
     shared: 'Shared events, lists and notes stay with the family, under “Former member”.',
     billing:

@@ -101,6 +101,9 @@ export const members: Translation<typeof english> = {
     safety_enabled: 'Sus padres pueden pedir su ubicación. Al desactivarlo se borra.',
   },
   login: 'Acceso',
+  username: 'Usuario: {{username}}',
+  emailLogin: 'Entra con su correo',
+  emailLoginDetail: 'La contraseña se restablece por correo.',
   addLogin: 'Añadir un acceso',
   addLoginDetail: 'Para su teléfono. Conserva puntos e historial.',
   password: {
@@ -153,6 +156,7 @@ export const members: Translation<typeof english> = {
   },
   deletion: {
     confirmation: 'Escribe DELETE para confirmar',
+    placeholder: 'Escribe aquí',
     irreversible: 'No se puede deshacer.',
     shared: 'Los eventos, listas y notas compartidos quedan en la familia, como «Antiguo miembro».',
     billing:

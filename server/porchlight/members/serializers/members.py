@@ -10,7 +10,7 @@ from porchlight.families.models import Member, Role
 from porchlight.families.roles import PERMISSION_NAMES
 from porchlight.sync.serializers import RecordSerializer
 
-PRIVATE_MEMBER_FIELDS = ("permissions", "birth_year", "points_balance")
+PRIVATE_MEMBER_FIELDS = ("username", "permissions", "birth_year", "points_balance")
 
 validate_emoji = RegexValidator(r"^[^\w\s]+$", _("Choose an emoji."))
 
@@ -23,9 +23,10 @@ class PermissionsSerializer(serializers.Serializer):
 
 
 class MemberSerializer(RecordSerializer):
-    """permissions, birth_year and points_balance are null except for parents and the member."""
+    """Only parents and the member get username, permissions, birth_year and points_balance."""
 
     user_id = serializers.UUIDField(read_only=True, allow_null=True)
+    username = serializers.SerializerMethodField()
     permissions = PermissionsSerializer(source="*", read_only=True, allow_null=True)
     points_balance = serializers.IntegerField(read_only=True, allow_null=True)
 
@@ -36,6 +37,7 @@ class MemberSerializer(RecordSerializer):
         fields = [
             "id",
             "user_id",
+            "username",
             "role",
             "status",
             "is_deleted",
@@ -52,6 +54,11 @@ class MemberSerializer(RecordSerializer):
             "color": {"required": False},
             "emoji": {"required": False, "validators": [validate_emoji]},
         }
+
+    def get_username(self, member: Member) -> str | None:
+        """Null unless the member signs in with a username. An email address is never sent."""
+        user = member.user
+        return user.username if user and user.is_username_account else None
 
     def validate_birth_year(self, birth_year: int | None) -> int | None:
         current_year = self.context["member"].family.get_today().year
