@@ -5,7 +5,7 @@ import { Card, Icon, Text } from '@/components';
 import type { Family } from '@/lib/api/types';
 import { type Tier, TIERS } from '@/lib/products';
 import type { LimitName } from '@/lib/tiers';
-import { createStyles, spacing } from '@/theme';
+import { createStyles, spacing, useHasLargeText } from '@/theme';
 
 const LIMIT_NAMES: LimitName[] = ['members', 'lists', 'routines', 'safe_places', 'health_records'];
 
@@ -18,8 +18,13 @@ interface TierTableProps {
 export function TierTable({ limits, highlightedTier, reachedLimit }: TierTableProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const getColor = (tier: Tier) => (tier === highlightedTier ? 'primary' : 'text');
-  const getCellStyle = (tier: Tier) => [styles.cell, tier === highlightedTier && styles.highlight];
+  const getCellStyle = (tier: Tier) => [
+    styles.cell,
+    hasLargeText && styles.wideCell,
+    tier === highlightedTier && styles.highlight,
+  ];
 
   function describeValue(tier: Tier, name: LimitName): string {
     const count = limits[tier][name];
@@ -51,7 +56,7 @@ export function TierTable({ limits, highlightedTier, reachedLimit }: TierTablePr
   return (
     <Card>
       <View aria-hidden style={styles.row}>
-        <View style={styles.name} />
+        {!hasLargeText && <View style={styles.name} />}
         {TIERS.map((tier) => (
           <View key={tier} style={getCellStyle(tier)}>
             <Text variant="label" color={getColor(tier)} numberOfLines={1} adjustsFontSizeToFit>
@@ -62,7 +67,10 @@ export function TierTable({ limits, highlightedTier, reachedLimit }: TierTablePr
       </View>
       {LIMIT_NAMES.map((name) => (
         <View key={name} accessible aria-label={describeRow(name)} style={styles.row}>
-          <Text variant={name === reachedLimit ? 'label' : 'detail'} style={styles.name}>
+          <Text
+            variant={name === reachedLimit ? 'label' : 'detail'}
+            style={[styles.name, hasLargeText && styles.wideName]}
+          >
             {t(`billing.table.${name}`)}
           </Text>
           {TIERS.map((tier) => (
@@ -77,8 +85,11 @@ export function TierTable({ limits, highlightedTier, reachedLimit }: TierTablePr
 }
 
 const useStyles = createStyles(({ tints }) => ({
-  row: { minHeight: 40, flexDirection: 'row' },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
   name: { flex: 1, alignSelf: 'center', paddingLeft: spacing.md, paddingVertical: spacing.xs },
-  cell: { width: '22%', alignItems: 'center', justifyContent: 'center' },
+  cell: { width: '22%', minHeight: 40, alignItems: 'center', justifyContent: 'center' },
+  // Large text puts each name on its own line, above three equal cells.
+  wideName: { minWidth: '100%' },
+  wideCell: { width: '33.3%' },
   highlight: { backgroundColor: tints.primary },
 }));

@@ -7,7 +7,7 @@ import { PlanCard } from '@/features/billing/PlanCard';
 import type { TileDefinition } from '@/lib/feature';
 import { openDestination } from '@/lib/navigation';
 import { useCurrentMember } from '@/store/records';
-import { blendColors, radius, spacing, useTheme } from '@/theme';
+import { blendColors, radius, spacing, useHasLargeText, useTheme } from '@/theme';
 
 export function MoreScreen({ tiles }: { tiles: readonly TileDefinition[] }) {
   const { t } = useTranslation();
@@ -39,6 +39,7 @@ export function MoreScreen({ tiles }: { tiles: readonly TileDefinition[] }) {
 function Tile({ tile }: { tile: TileDefinition }) {
   const { t } = useTranslation();
   const { colors, tints } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { accent, useSummary } = tile;
   const summary = useSummary();
   const tileColors = {
@@ -46,7 +47,10 @@ function Tile({ tile }: { tile: TileDefinition }) {
     borderColor: blendColors(colors[accent], tints[accent], 0.08),
   };
   return (
-    <Touchable onPress={() => openDestination(tile.destination)} style={[styles.tile, tileColors]}>
+    <Touchable
+      onPress={() => openDestination(tile.destination)}
+      style={[styles.tile, hasLargeText && styles.wideTile, tileColors]}
+    >
       <Icon name={tile.icon} color={accent} size={32} />
       <Text variant="row" style={styles.label}>
         {t(tile.labelKey)}
@@ -68,5 +72,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.tile,
     borderWidth: 1,
   },
+  wideTile: { flexBasis: '100%' },
   label: { marginTop: spacing.md },
 });
