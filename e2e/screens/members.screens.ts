@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { getField, openTile, setOffline, tapButton } from '../support/actions';
 import { API_URL } from '../support/addresses';
+import { callAs } from '../support/family';
 import { test } from '../support/screenshots';
 
 async function scrollToEnd(page: Page, lastButton: string): Promise<void> {
@@ -39,6 +40,17 @@ test('a member’s page', async ({ family, openPhone, capture, t }) => {
   await tapButton(page, t('common.back'));
   await tapButton(page, t('members.deleteChild.title'));
   await capture(page, 'members-delete-child');
+});
+
+test('a removed child', async ({ family, openPhone, capture, t }) => {
+  await callAs(family, 'parent', 'DELETE', `members/${family.members.child.id}`);
+  const page = await openPhone(family, 'parent');
+  await openTile(page, t('members.title'));
+  await scrollToEnd(page, 'Lena');
+  await capture(page, 'members-removed-child');
+
+  await tapButton(page, 'Lena');
+  await capture(page, 'members-erase-records');
 });
 
 test('family settings', async ({ family, openPhone, capture, t }) => {

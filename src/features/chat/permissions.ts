@@ -1,7 +1,7 @@
 import type { Message, Thread } from './types';
 
 import type { Member } from '@/lib/api/types';
-import { hasRole, isParent } from '@/lib/roles';
+import { hasRole, isHouseholdAdult, isParent } from '@/lib/roles';
 
 /** A parent decides whether this member has chat, and whom they may message. */
 export function isRestricted(member: Member): boolean {
@@ -11,7 +11,7 @@ export function isRestricted(member: Member): boolean {
 /** For the signed-in member: other members' permissions reach only parents. */
 export function hasChat(member: Member): boolean {
   if (isRestricted(member)) return member.permissions?.chat_enabled ?? false;
-  return isParent(member) || hasRole(member, 'adult');
+  return isHouseholdAdult(member);
 }
 
 export function canDeleteMessage(member: Member, message: Message, thread: Thread): boolean {

@@ -17,7 +17,7 @@ import {
   SectionHeader,
 } from '@/components';
 import { openDestination } from '@/lib/navigation';
-import { hasRole, isParent } from '@/lib/roles';
+import { isHouseholdAdult } from '@/lib/roles';
 import { useCurrentMember } from '@/store/records';
 import { createStyles, spacing } from '@/theme';
 
@@ -39,7 +39,7 @@ export function ImportCalendarScreen() {
     <Notice icon="alert-circle-outline" color="error" message={errorMessage} />
   );
 
-  if (!isParent(member) && !hasRole(member, 'adult')) {
+  if (!isHouseholdAdult(member)) {
     return (
       <Screen title={title}>
         <EmptyState icon="lock-closed-outline" title={t('transfer.import.notAllowed')} />
