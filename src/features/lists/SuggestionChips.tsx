@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AISLE_EMOJIS } from './aisles';
 import type { ItemSuggestion } from './types';
 
-import { Card, Chip, ChipScroller, Emoji, IconButton, Row, Sheet } from '@/components';
+import { Card, Chip, ChipScroller, IconButton, Row, Sheet } from '@/components';
 
 interface SuggestionChipsProps {
   suggestions: readonly ItemSuggestion[];
@@ -43,11 +42,10 @@ export function SuggestionChips({ suggestions, onAdd, onDelete }: SuggestionChip
       {isEditing && onDelete && (
         <Sheet title={t('lists.editSuggestions')} onClose={() => setIsEditing(false)}>
           <Card>
-            {suggestions.map(({ id, name, aisle }) => (
+            {suggestions.map(({ id, name }) => (
               <Row
                 key={id}
                 title={name}
-                leading={<Emoji size={20}>{AISLE_EMOJIS[aisle]}</Emoji>}
                 trailingControl={
                   <IconButton
                     variant="plain"
