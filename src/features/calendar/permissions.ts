@@ -1,10 +1,10 @@
 import type { CalendarEvent } from './types';
 
 import type { Member } from '@/lib/api/types';
-import { hasRole, isParent } from '@/lib/roles';
+import { hasRole, isHouseholdAdult, isParent } from '@/lib/roles';
 
 export function canCreateEvents(member: Member): boolean {
-  return isParent(member) || hasRole(member, 'adult');
+  return isHouseholdAdult(member);
 }
 
 export function canEditEvent(member: Member, event: CalendarEvent): boolean {

@@ -7,8 +7,7 @@ import { getInstant, getWallClock, toLocalDate } from '@/lib/calendarDates';
 import {
   formatClockTime,
   formatDate,
-  formatWeekday,
-  getOrderedWeekdays,
+  formatWeekdayList,
   getPhoneTimeZone,
 } from '@/lib/dates';
 import { joinDetails } from '@/lib/details';
@@ -56,11 +55,8 @@ export function describeLog(
 /** "Every day · 08:00, 20:00", or "As needed". */
 export function describeSchedule(item: HealthItem): string {
   if (item.schedule_times.length === 0) return i18n.t('health.asNeeded');
-  const weekdays = getOrderedWeekdays()
-    .filter((weekday) => item.weekdays.includes(weekday))
-    .map((weekday) => formatWeekday(weekday, 'short'));
   return joinDetails(
-    weekdays.length === 7 ? i18n.t('health.everyDay') : weekdays.join(', '),
+    item.weekdays.length === 7 ? i18n.t('health.everyDay') : formatWeekdayList(item.weekdays),
     getScheduleTimes(item).map(formatClockTime).join(', '),
   );
 }

@@ -32,6 +32,10 @@ function renderList(items: ListItem[], member = buildMember(), suggestions: Item
   return renderApp({ member, records, destination: { name: 'List', params: { listId: list.id } } });
 }
 
+// On a busy machine, the real clock could end an Undo's five seconds in the middle of a test.
+beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+afterEach(() => jest.useRealTimers());
+
 test('pasted lines become one pending item each', async () => {
   await renderList([]);
 

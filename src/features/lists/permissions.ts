@@ -1,11 +1,11 @@
 import type { List } from './types';
 
 import type { Member } from '@/lib/api/types';
-import { hasRole, isHouseholdMember, isParent } from '@/lib/roles';
+import { hasRole, isHouseholdAdult, isHouseholdMember, isParent } from '@/lib/roles';
 
 /** Also allows creating a list. */
 export function canEditItems(member: Member): boolean {
-  return isParent(member) || hasRole(member, 'adult');
+  return isHouseholdAdult(member);
 }
 
 export function canAddAndCheck(member: Member): boolean {

@@ -1,10 +1,10 @@
 import type { Note } from './types';
 
 import type { Member } from '@/lib/api/types';
-import { hasRole, isParent } from '@/lib/roles';
+import { isHouseholdAdult, isParent } from '@/lib/roles';
 
 export function canWriteNotes(member: Member): boolean {
-  return member.status === 'active' && (isParent(member) || hasRole(member, 'adult'));
+  return member.status === 'active' && isHouseholdAdult(member);
 }
 
 /** Parents take over a shared note once its author can no longer change it. */

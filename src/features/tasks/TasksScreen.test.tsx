@@ -30,6 +30,10 @@ function getAmounts(replica: Replica): number[] {
   return transactions.map(({ amount }) => amount);
 }
 
+// On a busy machine, the real clock could end an Undo's five seconds in the middle of a test.
+beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+afterEach(() => jest.useRealTimers());
+
 test('a check that earns points renders no other task’s row', async () => {
   const otherTask = buildTask({ assignee_id: child.id, title: 'Dust' });
   await renderTasks(child, { tasks: [childsTask, otherTask] });

@@ -1,7 +1,7 @@
 import type { Task } from './types';
 
 import type { Member } from '@/lib/api/types';
-import { hasRole, isHouseholdMember, isParent } from '@/lib/roles';
+import { hasRole, isHouseholdAdult, isHouseholdMember, isParent } from '@/lib/roles';
 
 export function isAssignable(member: Member): boolean {
   return isHouseholdMember(member) || hasRole(member, 'service_worker');
@@ -9,7 +9,7 @@ export function isAssignable(member: Member): boolean {
 
 /** These members also see every task. */
 export function canCreateTasks(member: Member): boolean {
-  return isParent(member) || hasRole(member, 'adult');
+  return isHouseholdAdult(member);
 }
 
 /** An adult edits the tasks that they created, until a parent puts points on one. */

@@ -4,7 +4,7 @@ import type { StorageScope } from './storage';
 import type { Schemas } from '@/lib/api/types';
 
 /** Increment when the API adds a collection or changes a record's fields. */
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 const MANIFEST_KEY = 'manifest';
 // Android cannot read a value above about 2 MB, and one changed record rewrites its whole shard.
 const MAX_SHARD_RECORD_COUNT = 64;
