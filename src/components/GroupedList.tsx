@@ -3,19 +3,19 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 
-import { SectionHeader, type SectionHeaderProps } from './SectionHeader';
+import { SectionTitle, type SectionTitleProps } from './SectionTitle';
 import { usePullToRefresh } from './usePullToRefresh';
 
 import { createStyles, radius, size, spacing } from '@/theme';
 
 export interface ListSection<Item> {
   key: string;
-  header?: SectionHeaderProps;
+  header?: SectionTitleProps;
   items: readonly Item[];
 }
 
 type Entry<Item> =
-  | { type: 'header'; key: string; header: SectionHeaderProps }
+  | { type: 'header'; key: string; header: SectionTitleProps }
   | { type: 'row'; key: string; item: Item; isFirst: boolean; isLast: boolean };
 
 interface GroupedListProps<Item> {
@@ -67,7 +67,7 @@ export function GroupedList<Item>({
       renderItem={({ item: entry }) =>
         entry.type === 'header' ? (
           <View style={styles.block}>
-            <SectionHeader {...entry.header} />
+            <SectionTitle {...entry.header} />
           </View>
         ) : (
           <View style={entry.isLast && styles.block}>

@@ -6,7 +6,7 @@ import { Touchable } from './Touchable';
 
 import { spacing } from '@/theme';
 
-export interface SectionHeaderProps {
+export interface SectionTitleProps {
   title: string;
   emoji?: string;
   /** A small grey heading, for groups within one list. */
@@ -15,7 +15,7 @@ export interface SectionHeaderProps {
   trailing?: ReactNode;
 }
 
-export function SectionHeader({ title, emoji, isQuiet, action, trailing }: SectionHeaderProps) {
+export function SectionTitle({ title, emoji, isQuiet, action, trailing }: SectionTitleProps) {
   return (
     <View style={[styles.header, isQuiet && styles.quiet]}>
       {!!emoji && <Emoji size={14}>{emoji}</Emoji>}

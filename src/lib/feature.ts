@@ -4,7 +4,7 @@ import type { ComponentType } from 'react';
 import type { IconName } from '@/components';
 import type { Member } from '@/lib/api/types';
 import type { Destination, ScreenParams, ScreenProps, TabParams } from '@/lib/navigation';
-import type { ReminderSource } from '@/lib/reminders/types';
+import type { LocalReminderSource } from '@/lib/reminders/types';
 import type { Tables } from '@/lib/sync/records';
 import type { AccentName } from '@/theme';
 
@@ -57,7 +57,7 @@ export interface Feature {
   tile?: TileDefinition;
   /** Rendered above every screen while a family is open. */
   Overlay?: ComponentType;
-  reminderSources?: ReminderSource[];
+  reminderSources?: LocalReminderSource[];
   /** By notification type, such as `task_assigned`. */
   notificationPresenters?: Record<string, NotificationPresenter>;
   /** Runs once, before any render, to attach background task handlers. */

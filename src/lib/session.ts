@@ -37,7 +37,7 @@ export function configureSession(sessionListener: SessionListener): void {
   restoration = null;
 }
 
-async function saveSession(): Promise<void> {
+async function storeSession(): Promise<void> {
   const { me, activeFamilyId } = useSession.getState();
   await AsyncStorage.setItem(SESSION_KEY, JSON.stringify({ me, activeFamilyId }));
 }
@@ -76,7 +76,7 @@ async function applyMe(me: Me, preferredFamilyId: string | null): Promise<void> 
     listener.onMembershipEnded(replica.familyId);
   }
   for (const replica of replicas) if (!previous.includes(replica)) void replica.synchronize();
-  await saveSession();
+  await storeSession();
 }
 
 function forgetFamily(familyId: string): Promise<void> {
@@ -88,7 +88,7 @@ function forgetFamily(familyId: string): Promise<void> {
   });
 }
 
-async function loadSession(): Promise<void> {
+async function readStoredSession(): Promise<void> {
   const [text] = await Promise.all([AsyncStorage.getItem(SESSION_KEY), loadPreferences()]);
   const stored: StoredSession | null = text ? JSON.parse(text) : null;
   // The iOS keychain survives a reinstall, and AsyncStorage does not.
@@ -99,7 +99,7 @@ async function loadSession(): Promise<void> {
 
 /** Opens the stored session, once, without the network. Background tasks await it too. */
 export function restoreSession(): Promise<void> {
-  restoration ??= runExclusively(loadSession).catch((error: unknown) => {
+  restoration ??= runExclusively(readStoredSession).catch((error: unknown) => {
     restoration = null;
     throw error;
   });
@@ -124,7 +124,7 @@ export async function refreshMe(familyId?: string): Promise<void> {
 
 export function switchFamily(familyId: string): Promise<void> {
   useSession.setState({ activeFamilyId: familyId });
-  return saveSession();
+  return storeSession();
 }
 
 /** With keepsUnsent, the queue and drafts stay on the phone until the same user signs in again. */

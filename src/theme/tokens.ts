@@ -30,9 +30,9 @@ const LIGHT_COLORS = {
 
 export type ColorName = keyof typeof LIGHT_COLORS;
 export type AccentName = keyof typeof LIGHT_ACCENTS;
-type Colors = Record<ColorName, string>;
+type ThemeColors = Record<ColorName, string>;
 
-const DARK_COLORS: Colors = {
+const DARK_COLORS: ThemeColors = {
   calendar: '#8DB8FF',
   tasks: '#6FD3C5',
   routines: '#B5ADFF',
@@ -106,9 +106,9 @@ export type TextVariant = keyof typeof typography;
 
 export interface Theme {
   isDark: boolean;
-  colors: Colors;
+  colors: ThemeColors;
   /** Each colour blended into the surface, opaque. */
-  tints: Colors;
+  tints: ThemeColors;
   cardShadow: string;
   floatingShadow: string;
 }
@@ -122,7 +122,7 @@ export function blendColors(foreground: string, background: string, opacity: num
   return `#${channels.join('')}`;
 }
 
-function createTheme(colors: Colors, isDark: boolean): Theme {
+function createTheme(colors: ThemeColors, isDark: boolean): Theme {
   const tints = Object.entries(colors).map(([name, color]) => [
     name,
     blendColors(color, colors.surface, isDark ? 0.16 : 0.11),

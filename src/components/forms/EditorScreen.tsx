@@ -17,7 +17,7 @@ import { Screen } from '../Screen';
 import { useAnnouncement } from '../useAnnouncement';
 
 import { getErrorMessage } from '@/lib/api/client';
-import { ApiError, hasErrorCode } from '@/lib/api/errors';
+import { ResponseError, hasErrorCode } from '@/lib/api/errors';
 import { confirmDiscard } from '@/store/confirmation';
 import { reportRequestError } from '@/store/onlineAction';
 
@@ -28,7 +28,7 @@ export function showFormError<Values extends FieldValues>(
 ): void {
   if (hasErrorCode(error, 'tier_limit_exceeded')) return reportRequestError(error);
   const fieldMessages = Object.entries(
-    (error instanceof ApiError && error.body.fields) || {},
+    (error instanceof ResponseError && error.body.fields) || {},
   ).filter(([name]) => name in form.getValues());
   for (const [name, message] of fieldMessages) form.setError(name as Path<Values>, { message });
   if (fieldMessages.length === 0) form.setError('root', { message: getErrorMessage(error) });

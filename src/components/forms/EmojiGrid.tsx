@@ -5,13 +5,13 @@ import { Touchable } from '../Touchable';
 
 import { createStyles, radius, size } from '@/theme';
 
-interface EmojiPickerProps {
+interface EmojiGridProps {
   emojis: readonly string[];
   value: string;
   onChange(emoji: string): void;
 }
 
-export function EmojiPicker({ emojis, value, onChange }: EmojiPickerProps) {
+export function EmojiGrid({ emojis, value, onChange }: EmojiGridProps) {
   const styles = useStyles();
   return (
     <View style={styles.grid}>

@@ -5,7 +5,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { buyProduct, recordLateTransaction, restorePurchases } from './purchases';
 
 import { callApi } from '@/lib/api/client';
-import { ApiError, NetworkError } from '@/lib/api/errors';
+import { ResponseError, NetworkError } from '@/lib/api/errors';
 import type { Member } from '@/lib/api/types';
 import { Replica } from '@/lib/sync/Replica';
 import { useSession } from '@/store/session';
@@ -56,8 +56,8 @@ test('a transaction is finished once the server has recorded it', async () => {
 
 test.each([
   ['unconfirmed', new NetworkError('Timeout')],
-  ['unconfirmed', new ApiError(503, { code: 'store_unavailable', message: 'Later.' })],
-  ['refused', new ApiError(400, { code: 'invalid_purchase', message: 'No.' })],
+  ['unconfirmed', new ResponseError(503, { code: 'store_unavailable', message: 'Later.' })],
+  ['refused', new ResponseError(400, { code: 'invalid_purchase', message: 'No.' })],
 ])('a transaction stays unfinished and is %s after %s', async (expectedType, error) => {
   postPurchase.mockRejectedValue(error);
 
@@ -78,7 +78,7 @@ test('nothing is bought while the server is unreachable', async () => {
 test('another family’s subscription is not replaced', async () => {
   const owned = await billingControls.addTransaction('premium_yearly', 'other-family', true);
   postPurchase.mockRejectedValue(
-    new ApiError(409, { code: 'subscription_in_use', message: 'Taken.' }),
+    new ResponseError(409, { code: 'subscription_in_use', message: 'Taken.' }),
   );
 
   const outcome = await buyProduct(await openReplica(), 'family_plus_yearly');

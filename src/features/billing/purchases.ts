@@ -2,7 +2,7 @@
 import { isInForce } from './selectors';
 
 import { callApi } from '@/lib/api/client';
-import { ApiError, NetworkError } from '@/lib/api/errors';
+import { ResponseError, NetworkError } from '@/lib/api/errors';
 import { type PaidTier, type ProductId, PRODUCTS } from '@/lib/products';
 import { isOwner } from '@/lib/roles';
 import type { Replica } from '@/lib/sync/Replica';
@@ -44,7 +44,9 @@ async function requireServer(replica: Replica): Promise<void> {
 
 function describeFailure(error: unknown, type: 'purchaseFailed' | 'restoreFailed'): Outcome {
   if (error instanceof NetworkError) return { type: 'offline' };
-  return error instanceof ApiError ? { type: 'refused', message: error.body.message } : { type };
+  return error instanceof ResponseError
+    ? { type: 'refused', message: error.body.message }
+    : { type };
 }
 
 async function confirmPurchase(
@@ -58,7 +60,7 @@ async function confirmPurchase(
     const type = activeProductId === productId ? 'purchased' : 'changeScheduled';
     return { type, tier: PRODUCTS[productId].tier };
   } catch (error) {
-    const isFinal = error instanceof ApiError && error.status < 500 && error.status !== 429;
+    const isFinal = error instanceof ResponseError && error.status < 500 && error.status !== 429;
     return isFinal ? describeFailure(error, 'purchaseFailed') : { type: 'unconfirmed' };
   }
 }

@@ -7,7 +7,7 @@ import { MonthView } from './MonthView';
 import { PeriodSwipe } from './PeriodSwipe';
 import { PeriodTitle } from './PeriodTitle';
 import { WeekView } from './WeekView';
-import { type CalendarView, getAdjacentDate } from './periods';
+import { type CalendarMode, getAdjacentDate } from './periods';
 import { canCreateEvents } from './permissions';
 import type { ViewProps } from './views';
 
@@ -16,7 +16,7 @@ import { getLocalWallClock } from '@/lib/calendarDates';
 import { useNow } from '@/lib/useNow';
 import { useActiveMembers, useCurrentMember } from '@/store/records';
 
-const VIEWS: CalendarView[] = ['month', 'week', 'agenda'];
+const VIEWS: CalendarMode[] = ['month', 'week', 'agenda'];
 
 export function CalendarScreen() {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export function CalendarScreen() {
   const members = useActiveMembers();
   const canCreate = canCreateEvents(useCurrentMember());
   const today = getLocalWallClock(useNow()).date;
-  const [view, setView] = useState<CalendarView>('month');
+  const [view, setView] = useState<CalendarMode>('month');
   // Null follows today, across midnight too.
   const [chosenDate, setChosenDate] = useState<string | null>(null);
   const [memberId, setMemberId] = useState<string | null>(null);
@@ -77,7 +77,7 @@ export function CalendarScreen() {
       }
       header={
         <>
-          <Tabs<CalendarView>
+          <Tabs<CalendarMode>
             options={VIEWS.map((value) => ({ value, label: t(`calendar.views.${value}`) }))}
             value={view}
             onChange={setView}

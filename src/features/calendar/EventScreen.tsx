@@ -29,7 +29,7 @@ import {
   PendingBadge,
   Row,
   Screen,
-  SectionHeader,
+  SectionTitle,
   Text,
 } from '@/components';
 import { LinkedText } from '@/features/chat/public';
@@ -84,7 +84,7 @@ function EventDetail({ event, date }: { event: CalendarEvent; date: string }) {
     >
       <EventHeading event={event} date={date} />
       <EventFacts event={event} date={date} />
-      <SectionHeader title={t('calendar.assignees')} />
+      <SectionTitle title={t('calendar.assignees')} />
       <Card>
         {assignees.map((member) => (
           <Row key={member.id} title={member.display_name} leading={<Avatar member={member} />} />
@@ -95,7 +95,7 @@ function EventDetail({ event, date }: { event: CalendarEvent; date: string }) {
       </Card>
       {event.notes !== '' && (
         <>
-          <SectionHeader title={t('calendar.notes')} />
+          <SectionTitle title={t('calendar.notes')} />
           <Card isPadded>
             <LinkedText text={event.notes} selectable />
           </Card>

@@ -8,7 +8,7 @@ import { formatLongDate } from './format';
 import { getMonthRange } from './periods';
 import { getOccurrenceKey, useOccurrencesByDate, type ViewProps } from './views';
 
-import { Card, GroupedList, IconTile, Row, SectionHeader } from '@/components';
+import { Card, GroupedList, IconTile, Row, SectionTitle } from '@/components';
 import { getWeekStart } from '@/lib/dates';
 
 export function MonthView(props: ViewProps & { onSelectDate(date: string): void }) {
@@ -51,7 +51,7 @@ export function MonthView(props: ViewProps & { onSelectDate(date: string): void 
             occurrencesByDate={occurrencesByDate}
             onPressDate={handlePressDate}
           />
-          <SectionHeader title={formatLongDate(date)} />
+          <SectionTitle title={formatLongDate(date)} />
         </>
       }
       empty={

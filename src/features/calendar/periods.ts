@@ -3,7 +3,7 @@ import { type DateRange, MAX_DATE, MIN_DATE } from './types';
 
 import { addCalendarDays, countDaysBetween, getIsoWeekday } from '@/lib/calendarDates';
 
-export type CalendarView = 'month' | 'week' | 'agenda';
+export type CalendarMode = 'month' | 'week' | 'agenda';
 
 /** weekStart: 0 is Sunday and 1 is Monday. */
 export function getWeekRange(date: string, weekStart: number): DateRange {
@@ -38,7 +38,7 @@ export function clampDate(date: string): string {
 
 /** The date to select after moving by one period. Arriving in today's month selects today. */
 export function getAdjacentDate(
-  view: CalendarView,
+  view: CalendarMode,
   date: string,
   direction: -1 | 1,
   today: string,

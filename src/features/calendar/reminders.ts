@@ -7,7 +7,7 @@ import type { CalendarEvent } from './types';
 import { addCalendarDays, getInstant, getWallClock, toLocalDate } from '@/lib/calendarDates';
 import { formatRelativeDay, getPhoneTimeZone } from '@/lib/dates';
 import { joinDetails } from '@/lib/details';
-import type { Reminder, ReminderContext, ReminderSource } from '@/lib/reminders/types';
+import type { Reminder, ReminderContext, LocalReminderSource } from '@/lib/reminders/types';
 import { isParent } from '@/lib/roles';
 import { getRecords, getTable } from '@/lib/sync/records';
 
@@ -89,7 +89,7 @@ function getEventReminders(context: ReminderContext): Reminder[] {
   return reminders;
 }
 
-export const eventReminderSource: ReminderSource = {
+export const eventReminderSource: LocalReminderSource = {
   collections: ['events'],
   getReminders: getEventReminders,
 };

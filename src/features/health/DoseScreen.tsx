@@ -21,7 +21,7 @@ import {
   Notice,
   Row,
   Screen,
-  SectionHeader,
+  SectionTitle,
 } from '@/components';
 import { toLocalDate } from '@/lib/calendarDates';
 import { formatRelativeDay } from '@/lib/dates';
@@ -160,7 +160,7 @@ function OtherDueDoses({ itemId }: { itemId: string }) {
   if (doses.length === 0) return null;
   return (
     <>
-      <SectionHeader title={t('health.alsoDue')} />
+      <SectionTitle title={t('health.alsoDue')} />
       <Card>
         {doses.map((dose) => (
           <NextDoseRow key={getDoseKey(dose)} dose={dose} />

@@ -22,7 +22,7 @@ import {
   OptionSheet,
   Row,
   Screen,
-  SectionHeader,
+  SectionTitle,
 } from '@/components';
 import { NotificationPermissionNotice } from '@/features/notifications/public';
 import type { Member } from '@/lib/api/types';
@@ -83,7 +83,7 @@ export function HealthScreen({ route }: ScreenProps<'Health'>) {
     >
       <Disclaimer />
       <TodaysDoses memberId={member.id} />
-      <SectionHeader title={t('health.records')} />
+      <SectionTitle title={t('health.records')} />
       <Card>
         {ITEM_TYPES.map((type) => (
           <RecordsRow key={type} memberId={member.id} type={type} />
@@ -129,7 +129,7 @@ function TodaysDoses({ memberId }: { memberId: string }) {
   return (
     <>
       <NotificationPermissionNotice />
-      <SectionHeader title={t('health.todaysDoses')} />
+      <SectionTitle title={t('health.todaysDoses')} />
       <Card>
         {doses.map((dose) => (
           <DoseRow

@@ -4,12 +4,7 @@ import type { DoseLog, HealthItem, WallClock } from './types';
 import { i18n } from '@/i18n';
 import type { Member } from '@/lib/api/types';
 import { getInstant, getWallClock, toLocalDate } from '@/lib/calendarDates';
-import {
-  formatClockTime,
-  formatDate,
-  formatWeekdayList,
-  getPhoneTimeZone,
-} from '@/lib/dates';
+import { formatClockTime, formatDate, formatWeekdayList, getPhoneTimeZone } from '@/lib/dates';
 import { joinDetails } from '@/lib/details';
 
 /** "02:00 your time" for a traveller, and null when the phone's clock matches the family's. */

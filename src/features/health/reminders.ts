@@ -5,7 +5,7 @@ import { formatFamilyTime } from './format';
 import { getInstant, getWallClock, toLocalDate } from '@/lib/calendarDates';
 import { formatDate, getPhoneTimeZone } from '@/lib/dates';
 import { joinDetails } from '@/lib/details';
-import type { Reminder, ReminderContext, ReminderSource } from '@/lib/reminders/types';
+import type { Reminder, ReminderContext, LocalReminderSource } from '@/lib/reminders/types';
 import { getRecords, getTable } from '@/lib/sync/records';
 
 /** The reminder of an appointment without a time counts back from this time. */
@@ -69,12 +69,12 @@ function getAppointmentReminders(context: ReminderContext): Reminder[] {
   });
 }
 
-export const doseReminderSource: ReminderSource = {
+export const doseReminderSource: LocalReminderSource = {
   collections: ['health-items', 'dose-logs'],
   getReminders: getDoseReminders,
 };
 
-export const appointmentReminderSource: ReminderSource = {
+export const appointmentReminderSource: LocalReminderSource = {
   collections: ['health-items'],
   getReminders: getAppointmentReminders,
 };

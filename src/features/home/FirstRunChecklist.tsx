@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, Icon, IconTile, Row, SectionHeader, Text } from '@/components';
+import { Card, Icon, IconTile, Row, SectionTitle, Text } from '@/components';
 import { useOpenRoutineEditor } from '@/features/routines/public';
 import { countDaysBetween } from '@/lib/calendarDates';
 import { openDestination } from '@/lib/navigation';
@@ -42,7 +42,7 @@ export function FirstRunChecklist({ steps }: { steps: DoneSteps }) {
   const done = Object.values(steps).filter(Boolean).length;
   return (
     <>
-      <SectionHeader
+      <SectionTitle
         title={t('home.getStarted')}
         trailing={
           <Text variant="label" color="primary">

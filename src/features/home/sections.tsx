@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CALENDAR_TAB, ROUTINES_TAB, TASKS_TAB } from './destinations';
 import type { Agenda } from './useAgenda';
 
-import { Avatar, Card, Row, SectionHeader } from '@/components';
+import { Avatar, Card, Row, SectionTitle } from '@/components';
 import { OccurrenceRow } from '@/features/calendar/public';
 import { ListRow } from '@/features/lists/public';
 import { NotificationRow, selectUnreadNotifications } from '@/features/notifications/public';
@@ -20,7 +20,7 @@ import { useActiveMembers, useRecords, useTable } from '@/store/records';
 const MAX_ROW_COUNT = 8;
 const MAX_PREVIEW_COUNT = 3;
 
-interface SectionProps<Item> {
+interface HomeSectionProps<Item> {
   title: string;
   linkLabel?: string;
   destination: Destination;
@@ -29,7 +29,12 @@ interface SectionProps<Item> {
   renderRow(item: Item): ReactNode;
 }
 
-function Section<Item>({ title, items, maxCount = MAX_ROW_COUNT, ...props }: SectionProps<Item>) {
+function HomeSection<Item>({
+  title,
+  items,
+  maxCount = MAX_ROW_COUNT,
+  ...props
+}: HomeSectionProps<Item>) {
   const { t } = useTranslation();
   if (items.length === 0) return null;
   const label =
@@ -39,7 +44,7 @@ function Section<Item>({ title, items, maxCount = MAX_ROW_COUNT, ...props }: Sec
   const onPress = () => openDestination(props.destination);
   return (
     <>
-      <SectionHeader
+      <SectionTitle
         title={title}
         action={{ label, accessibilityLabel: `${label}: ${title}`, onPress }}
       />
@@ -51,7 +56,7 @@ function Section<Item>({ title, items, maxCount = MAX_ROW_COUNT, ...props }: Sec
 export function TodaySection({ agenda: { occurrences, date } }: { agenda: Agenda }) {
   const { t } = useTranslation();
   return (
-    <Section
+    <HomeSection
       title={t('common.today')}
       linkLabel={t('calendar.title')}
       destination={CALENDAR_TAB}
@@ -66,7 +71,7 @@ export function TodaySection({ agenda: { occurrences, date } }: { agenda: Agenda
 export function RoutinesSection({ routines }: { routines: Routine[] }) {
   const { t } = useTranslation();
   return (
-    <Section
+    <HomeSection
       title={t('home.routines')}
       destination={ROUTINES_TAB}
       items={routines}
@@ -82,7 +87,7 @@ export function RoutineCards({ routines }: { routines: Routine[] }) {
 export function TasksSection({ tasks }: { tasks: Task[] }) {
   const { t } = useTranslation();
   return (
-    <Section
+    <HomeSection
       title={t('home.myTasks')}
       destination={TASKS_TAB}
       items={tasks}
@@ -107,7 +112,7 @@ export function BalancesSection() {
     ({ role, points_balance }) => role === 'child' || points_balance,
   );
   return (
-    <Section
+    <HomeSection
       title={t('home.points')}
       destination={{ name: 'Rewards', params: undefined }}
       items={members}
@@ -127,7 +132,7 @@ export function BalancesSection() {
 export function ListsSection() {
   const { t } = useTranslation();
   return (
-    <Section
+    <HomeSection
       title={t('home.sharedLists')}
       destination={{ name: 'Lists', params: undefined }}
       items={useRecords('lists')}
@@ -142,7 +147,7 @@ export function NotificationsSection() {
   const notifications = useTable('notifications');
   const unread = useMemo(() => selectUnreadNotifications({ notifications }), [notifications]);
   return (
-    <Section
+    <HomeSection
       title={t('home.unread')}
       destination={{ name: 'Notifications', params: undefined }}
       items={unread}

@@ -19,7 +19,7 @@ import {
   MissingRecordScreen,
   Notice,
   Screen,
-  type SectionHeaderProps,
+  type SectionTitleProps,
 } from '@/components';
 import type { ScreenProps } from '@/lib/navigation';
 import { useActiveMembers, useCurrentMember, useRecord, useRecords } from '@/store/records';
@@ -41,7 +41,7 @@ function ListContent({ list }: { list: List }) {
   const isShopping = list.kind === 'shopping';
   const canAdd = canAddAndCheck(member);
 
-  function getCheckedAction({ items: checkedItems }: ItemGroup): SectionHeaderProps['action'] {
+  function getCheckedAction({ items: checkedItems }: ItemGroup): SectionTitleProps['action'] {
     if (isShopping && canEditItems(member)) {
       return {
         label: t('lists.clearChecked'),
@@ -54,7 +54,7 @@ function ListContent({ list }: { list: List }) {
     return undefined;
   }
 
-  function getHeader(group: ItemGroup): SectionHeaderProps | undefined {
+  function getHeader(group: ItemGroup): SectionTitleProps | undefined {
     const { key } = group;
     if (key === 'open') return undefined;
     if (key !== 'checked') {

@@ -5,7 +5,7 @@ import { createInvite } from './requests';
 import { hasEmailLogin } from './roles';
 import { selectOpenInvites } from './selectors';
 
-import { Card, Icon, Row, SectionHeader } from '@/components';
+import { Card, Icon, Row, SectionTitle } from '@/components';
 import type { Member } from '@/lib/api/types';
 import { useOnlineAction } from '@/store/onlineAction';
 import { useRecords } from '@/store/records';
@@ -25,7 +25,7 @@ export function ChildLoginSection({ child }: { child: Member }) {
 
   return (
     <>
-      <SectionHeader isQuiet title={t('members.login')} />
+      <SectionTitle isQuiet title={t('members.login')} />
       <Card>
         {child.user_id === null && (
           <Row

@@ -13,7 +13,7 @@ import {
   Avatar,
   Card,
   EditorScreen,
-  EmojiPicker,
+  EmojiGrid,
   FieldGroup,
   MissingRecordScreen,
   TextField,
@@ -144,7 +144,7 @@ function ProfileEditor({ title, isPet, profile, onSave }: ProfileEditorProps) {
             control={control}
             name="emoji"
             render={({ field }) => (
-              <EmojiPicker
+              <EmojiGrid
                 emojis={isPet ? PET_EMOJIS : PERSON_EMOJIS}
                 value={field.value}
                 onChange={field.onChange}

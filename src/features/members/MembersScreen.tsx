@@ -21,7 +21,7 @@ import {
   OptionSheet,
   Row,
   Screen,
-  SectionHeader,
+  SectionTitle,
 } from '@/components';
 import type { Member } from '@/lib/api/types';
 import { formatDate } from '@/lib/dates';
@@ -81,17 +81,17 @@ export function MembersScreen() {
       </Card>
       {groupMembers(members).map(([group, groupedMembers]) => (
         <Fragment key={group}>
-          <SectionHeader isQuiet title={t(`members.groups.${group}`)} />
+          <SectionTitle isQuiet title={t(`members.groups.${group}`)} />
           <Card>
             {groupedMembers.map((member) => (
-              <MemberRow key={member.id} member={member} />
+              <MemberListRow key={member.id} member={member} />
             ))}
           </Card>
         </Fragment>
       ))}
       {invites.length > 0 && (
         <>
-          <SectionHeader isQuiet title={t('members.openInvites')} />
+          <SectionTitle isQuiet title={t('members.openInvites')} />
           <Card>
             {invites.map((invite) => (
               <InviteRow key={invite.id} invite={invite} />
@@ -140,7 +140,7 @@ export function MembersScreen() {
   );
 }
 
-function MemberRow({ member }: { member: Member }) {
+function MemberListRow({ member }: { member: Member }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const family = useFamily();
@@ -170,7 +170,7 @@ function RemovedChildrenSection() {
   if (children.length === 0) return null;
   return (
     <>
-      <SectionHeader isQuiet title={t('members.removedChildren')} />
+      <SectionTitle isQuiet title={t('members.removedChildren')} />
       <Card>
         {children.map((child) => (
           <Row

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { sendFamilyWrite } from './requests';
 import { getAdjustablePermissions, type PermissionName } from './roles';
 
-import { Card, type IconName, SectionHeader, SwitchRow } from '@/components';
+import { Card, type IconName, SectionTitle, SwitchRow } from '@/components';
 import type { Member } from '@/lib/api/types';
 import { useOnlineAction } from '@/store/onlineAction';
 
@@ -27,7 +27,7 @@ export function PermissionsSection({ member, isEditable }: PermissionsSectionPro
   if (!member.permissions || names.length === 0) return null;
   return (
     <>
-      <SectionHeader isQuiet title={t('members.permissionsTitle')} />
+      <SectionTitle isQuiet title={t('members.permissionsTitle')} />
       <Card>
         {names.map((name) => (
           <PermissionSwitch key={name} member={member} name={name} isEditable={isEditable} />

@@ -16,7 +16,7 @@ import { createStyles, radius, size, spacing } from '@/theme';
 const PREVIEW_LENGTH = 300;
 const MAX_THUMBNAIL_COUNT = 3;
 
-export const NoteCard = memo(function NoteCard({ note, now }: { note: Note; now: Date }) {
+export const NotePreview = memo(function NotePreview({ note, now }: { note: Note; now: Date }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { DraftNotice } from './DraftNotice';
-import { NoteCard } from './NoteCard';
+import { NotePreview } from './NotePreview';
 import { canWriteNotes } from './permissions';
 import { searchNotes, sortNotes } from './selectors';
 
@@ -71,7 +71,7 @@ export function NotesScreen() {
       <FlashList
         data={matches}
         keyExtractor={getRecordId}
-        renderItem={({ item }) => <NoteCard note={item} now={now} />}
+        renderItem={({ item }) => <NotePreview note={item} now={now} />}
         ListEmptyComponent={empty}
         // Otherwise a note that moves to the top appears above the viewport.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -6,7 +6,7 @@ import { setCategoryEnabled } from './mutations';
 import { ensureNotificationPermission, openExactAlarmSettings } from './permission';
 import type { Category } from './types';
 
-import { Card, Icon, Notice, Row, Screen, SectionHeader, SwitchRow } from '@/components';
+import { Card, Icon, Notice, Row, Screen, SectionTitle, SwitchRow } from '@/components';
 import { getServices } from '@/platform/services';
 import { useCurrentMember, useFamily, useRecords } from '@/store/records';
 
@@ -25,7 +25,7 @@ export function NotificationSettingsScreen() {
   return (
     <Screen title={t('notifications.settingsTitle')}>
       <NotificationPermissionNotice offersPrompt />
-      <SectionHeader isQuiet title={t('notifications.settingsScope', { family: family.name })} />
+      <SectionTitle isQuiet title={t('notifications.settingsScope', { family: family.name })} />
       <Card>
         {categories.map((name) => (
           <SwitchRow

@@ -7,7 +7,7 @@ import { showFormError, TextField, useZodForm } from '@/components';
 import { MAX_DISPLAY_NAME_LENGTH } from '@/features/members/public';
 import { i18n } from '@/i18n';
 import { callApi, getErrorMessage } from '@/lib/api/client';
-import { ApiError } from '@/lib/api/errors';
+import { ResponseError } from '@/lib/api/errors';
 import { refreshMe } from '@/lib/session';
 import { requiredText } from '@/lib/validation';
 import { useSession } from '@/store/session';
@@ -32,7 +32,7 @@ export function JoinFamilyScreen() {
       const membership = await callApi('post', '/api/v1/invites/accept', { body });
       await refreshMe(membership.family_id);
     } catch (error) {
-      if (error instanceof ApiError && !error.body.fields) {
+      if (error instanceof ResponseError && !error.body.fields) {
         form.setError('code', { message: getErrorMessage(error) });
       } else showFormError(form, error);
       // An earlier attempt may have succeeded with its response lost.

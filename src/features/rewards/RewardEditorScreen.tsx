@@ -11,7 +11,7 @@ import { MAX_POINTS, type Reward } from './types';
 import {
   Card,
   EditorScreen,
-  EmojiPicker,
+  EmojiGrid,
   FieldGroup,
   MissingRecordScreen,
   TextField,
@@ -80,7 +80,7 @@ function RewardEditor({ reward, isNew }: { reward: Reward; isNew: boolean }) {
             control={form.control}
             name="emoji"
             render={({ field }) => (
-              <EmojiPicker emojis={EMOJIS} value={field.value} onChange={field.onChange} />
+              <EmojiGrid emojis={EMOJIS} value={field.value} onChange={field.onChange} />
             )}
           />
         </FieldGroup>

@@ -22,7 +22,7 @@ import {
   HistoryFooter,
   MissingRecordScreen,
   Screen,
-  SectionHeader,
+  SectionTitle,
 } from '@/components';
 import type { Member } from '@/lib/api/types';
 import type { ScreenProps } from '@/lib/navigation';
@@ -116,7 +116,7 @@ function MemberRewards({ member, canManage }: { member: Member; canManage: boole
       )}
       {requests.length > 0 && (
         <>
-          <SectionHeader title={t(canManage ? 'rewards.waitingForYou' : 'rewards.requested')} />
+          <SectionTitle title={t(canManage ? 'rewards.waitingForYou' : 'rewards.requested')} />
           <Card>
             {requests.map((redemption) => (
               <RedemptionRow key={redemption.id} redemption={redemption} />
@@ -126,7 +126,7 @@ function MemberRewards({ member, canManage }: { member: Member; canManage: boole
       )}
       {hasRewards ? (
         <>
-          <SectionHeader title={t('rewards.pickReward')} />
+          <SectionTitle title={t('rewards.pickReward')} />
           <RewardCatalog member={member} />
         </>
       ) : (

@@ -25,7 +25,7 @@ import {
   FieldGroup,
   MemberPicker,
   MissingRecordScreen,
-  SectionHeader,
+  SectionTitle,
   SwitchRow,
   TextField,
   useZodForm,
@@ -142,7 +142,7 @@ function RoutineEditor({ routine, isNew }: { routine: Routine; isNew: boolean })
           )}
         />
       </Card>
-      <SectionHeader title={t('routines.steps')} />
+      <SectionTitle title={t('routines.steps')} />
       <StepFields form={form} />
       <Card>
         <PointsField control={form.control} name="points" label={t('routines.points')} />

@@ -17,7 +17,7 @@ import {
   Notice,
   Row,
   Screen,
-  SectionHeader,
+  SectionTitle,
 } from '@/components';
 import { PointsBadge } from '@/features/rewards/public';
 import { toLocalDate } from '@/lib/calendarDates';
@@ -90,7 +90,7 @@ function RoutineDetail({ routine }: { routine: Routine }) {
           onSelect={(selected) => setPastDate(selected === today ? null : selected)}
         />
       </Card>
-      <SectionHeader
+      <SectionTitle
         title={formatRelativeDay(toLocalDate(date), toLocalDate(today))}
         trailing={routine.points > 0 && <PointsBadge points={routine.points} isChange />}
       />

@@ -3,12 +3,12 @@ import { planTriggers } from './triggers';
 
 import { getWallClock } from '@/lib/calendarDates';
 import { getPhoneTimeZone } from '@/lib/dates';
-import type { Reminder, ReminderSource } from '@/lib/reminders/types';
+import type { Reminder, LocalReminderSource } from '@/lib/reminders/types';
 import { isParent } from '@/lib/roles';
 import { getRecords, getTable } from '@/lib/sync/records';
 
 /** Reminds the assignee, or the parents when the assignee has no login. */
-export const routineReminderSource: ReminderSource = {
+export const routineReminderSource: LocalReminderSource = {
   collections: ['routines', 'routine-runs'],
   getReminders({ tables, family, member, now, t }) {
     const today = getWallClock(now, family.time_zone).date;

@@ -15,7 +15,7 @@ import {
   IconTile,
   Row,
   Screen,
-  SectionHeader,
+  SectionTitle,
 } from '@/components';
 import { joinDetails } from '@/lib/details';
 import { useNow } from '@/lib/useNow';
@@ -55,7 +55,7 @@ export function RecentAlerts() {
   const showAll = { label: t('safety.all'), onPress: () => navigation.navigate('SafetyAlerts') };
   return (
     <>
-      <SectionHeader
+      <SectionTitle
         title={t('safety.recentAlerts')}
         action={alerts.length > RECENT_ALERT_COUNT ? showAll : undefined}
       />

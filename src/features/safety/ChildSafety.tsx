@@ -18,7 +18,7 @@ import type { ChildLocation } from './types';
 import { useLatestRequest } from './useLatestRequest';
 import { useSender } from './useSender';
 
-import { Button, Card, IconTile, Notice, Row, SectionHeader, SwitchRow } from '@/components';
+import { Button, Card, IconTile, Notice, Row, SectionTitle, SwitchRow } from '@/components';
 import { ensureNotificationPermission } from '@/features/notifications/public';
 import { i18n } from '@/i18n';
 import { capitalize } from '@/lib/dates';
@@ -36,7 +36,7 @@ export function ChildSafety() {
       {location && <ShareLocationButton location={location} />}
       <ChildSafetyActions />
 
-      <SectionHeader title={t('safety.parentsSee')} />
+      <SectionTitle title={t('safety.parentsSee')} />
       {location ? (
         <SharedInformation location={location} />
       ) : (
@@ -52,7 +52,7 @@ export function ChildSafety() {
 
       {location && places.length > 0 && (
         <>
-          <SectionHeader title={t('safety.places')} />
+          <SectionTitle title={t('safety.places')} />
           <Card>
             {sortPlaces(places).map((place) => (
               <PlaceRow key={place.id} place={place} />

@@ -10,7 +10,7 @@ import { PlaceRow } from './PlaceRow';
 import { getMapBounds } from './geometry';
 import { findLocation, getLastPosition, sortPlaces } from './selectors';
 
-import { Card, EmptyState, SectionHeader } from '@/components';
+import { Card, EmptyState, SectionTitle } from '@/components';
 import type { Member } from '@/lib/api/types';
 import { ensureCapacity } from '@/lib/tiers';
 import { useNow } from '@/lib/useNow';
@@ -99,10 +99,7 @@ function SafePlaces() {
   const addAction = { label: t('common.add'), accessibilityLabel: addLabel, onPress: handleAdd };
   return (
     <>
-      <SectionHeader
-        title={t('safety.places')}
-        action={places.length > 0 ? addAction : undefined}
-      />
+      <SectionTitle title={t('safety.places')} action={places.length > 0 ? addAction : undefined} />
       <Card>
         {places.map((place) => (
           <PlaceRow

@@ -19,13 +19,19 @@ export function NotesTab(props: SchoolTabProps) {
     <GroupedList
       sections={notes.map((note) => ({ key: note.id, items: [note] }))}
       getKey={getRecordId}
-      renderItem={(note) => <NoteCard note={note} canEdit={props.canEdit} />}
+      renderItem={(note) => <SchoolNoteRow note={note} canEdit={props.canEdit} />}
       empty={<EmptyTab tab="notes" {...props} />}
     />
   );
 }
 
-const NoteCard = memo(function NoteCard({ note, canEdit }: { note: SchoolNote; canEdit: boolean }) {
+const SchoolNoteRow = memo(function SchoolNoteRow({
+  note,
+  canEdit,
+}: {
+  note: SchoolNote;
+  canEdit: boolean;
+}) {
   const params = { childId: note.child_id, recordId: note.id };
   return (
     <Row

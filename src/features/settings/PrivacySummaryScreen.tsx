@@ -9,7 +9,7 @@ import {
   IconTile,
   Row,
   Screen,
-  SectionHeader,
+  SectionTitle,
   Text,
 } from '@/components';
 import { openLegalPage } from '@/features/onboarding/legalPages';
@@ -18,12 +18,12 @@ import type { AccentName } from '@/theme';
 
 type Strings = typeof en.settings.privacy;
 
-interface Section {
+interface SummarySection {
   key: keyof Strings['sections'];
   topics: { key: keyof Strings['topics']; icon: IconName; accent: AccentName }[];
 }
 
-const SECTIONS: Section[] = [
+const SECTIONS: SummarySection[] = [
   {
     key: 'visibility',
     topics: [
@@ -60,7 +60,7 @@ export function PrivacySummaryScreen() {
       </HeroCard>
       {SECTIONS.map((section) => (
         <Fragment key={section.key}>
-          <SectionHeader title={t(`settings.privacy.sections.${section.key}`)} />
+          <SectionTitle title={t(`settings.privacy.sections.${section.key}`)} />
           <Card>
             {section.topics.map(({ key, icon, accent }) => (
               <Row

@@ -12,7 +12,7 @@ import {
   Notice,
   Row,
   Screen,
-  SectionHeader,
+  SectionTitle,
 } from '@/components';
 import { useOpenMembership } from '@/features/members/public';
 import { openLegalPage } from '@/features/onboarding/legalPages';
@@ -53,7 +53,7 @@ export function SettingsScreen() {
         )}
       </Card>
 
-      <SectionHeader isQuiet title={t('settings.app')} />
+      <SectionTitle isQuiet title={t('settings.app')} />
       <Card>
         <LanguageRow />
         <AppearanceRow />
@@ -68,7 +68,7 @@ export function SettingsScreen() {
 
       {member && (
         <>
-          <SectionHeader isQuiet title={t('settings.family')} />
+          <SectionTitle isQuiet title={t('settings.family')} />
           <Card>
             <LinkRow
               icon="home-outline"
@@ -94,7 +94,7 @@ export function SettingsScreen() {
         </>
       )}
 
-      <SectionHeader isQuiet title={t('onboarding.privacy')} />
+      <SectionTitle isQuiet title={t('onboarding.privacy')} />
       <Card>
         <LinkRow
           icon="lock-closed-outline"
@@ -110,7 +110,7 @@ export function SettingsScreen() {
         />
       </Card>
 
-      <SectionHeader isQuiet title={t('settings.account')} />
+      <SectionTitle isQuiet title={t('settings.account')} />
       <Card>
         <Row
           title={t('onboarding.signOut')}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ApprovalCard } from './ApprovalCard';
 import type { Task } from './types';
 
-import { Card, SectionHeader } from '@/components';
+import { Card, SectionTitle } from '@/components';
 import { type Redemption, RedemptionRow } from '@/features/rewards/public';
 
 /** The photos and reward requests that wait for a parent, under their heading. */
@@ -11,7 +11,7 @@ export function DecisionCards(props: { tasks: Task[]; redemptions: Redemption[] 
   const { t } = useTranslation();
   return (
     <>
-      <SectionHeader title={t('rewards.waitingForYou')} />
+      <SectionTitle title={t('rewards.waitingForYou')} />
       {props.tasks.map((task) => (
         <ApprovalCard key={task.id} task={task} />
       ))}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { ApprovalButtons } from './ApprovalCard';
 import { TaskFacts } from './TaskFacts';
-import { describeDue, isOverdue } from './descriptions';
+import { describeDueDate, isOverdue } from './descriptions';
 import { reopenTask, startCompletion, submitPhoto } from './mutations';
 import { canEditTask, canPerformTask, needsPhoto } from './permissions';
 import type { Task } from './types';
@@ -105,7 +105,7 @@ function StatusBadge({ task }: { task: Task }) {
     <Badge
       icon="time-outline"
       color={isOverdue(task, clock) ? 'error' : 'tasks'}
-      label={describeDue(task, clock, t) ?? t('tasks.groups.undated')}
+      label={describeDueDate(task, clock, t) ?? t('tasks.groups.undated')}
     />
   );
 }

@@ -19,7 +19,7 @@ export function isOverdue(task: Task, { now, timeZone }: Clock): boolean {
 }
 
 /** "Due 18:00", "Due yesterday", "Thursday" or "Tomorrow, 18:00", in the family's time zone. */
-export function describeDue(task: Task, { now, timeZone }: Clock, t: TFunction): string | null {
+export function describeDueDate(task: Task, { now, timeZone }: Clock, t: TFunction): string | null {
   if (task.due_at === null) return null;
   const today = getWallClock(now, timeZone).date;
   const due = getWallClock(new Date(task.due_at), timeZone);
@@ -52,7 +52,7 @@ export function describeTask(task: Task, clock: Clock, t: TFunction): string {
     isRepeating && task.rotation_ids.length > 1 && t('tasks.takesTurns'),
     task.requires_photo && t('tasks.needsPhoto'),
   ].filter(Boolean);
-  const due = describeDue(task, clock, t);
+  const due = describeDueDate(task, clock, t);
   // Lists put today's tasks under "Today", so a line with other content need not repeat it.
   const showsDue = due !== null && (traits.length === 0 || due !== t('tasks.dueToday'));
   return joinDetails(showsDue && due, describePhoneTime(task, clock.timeZone, t), ...traits);

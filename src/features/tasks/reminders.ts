@@ -1,7 +1,7 @@
 import type { Task } from './types';
 
 import type { Member } from '@/lib/api/types';
-import type { Reminder, ReminderSource } from '@/lib/reminders/types';
+import type { Reminder, LocalReminderSource } from '@/lib/reminders/types';
 import { isParent } from '@/lib/roles';
 import { getRecords, getTable } from '@/lib/sync/records';
 
@@ -11,7 +11,7 @@ function isRecipient(member: Member, task: Task, assignee: Member | undefined): 
   return assignee.user_id === null ? isParent(member) : assignee.id === member.id;
 }
 
-export const taskReminderSource: ReminderSource = {
+export const taskReminderSource: LocalReminderSource = {
   collections: ['tasks'],
   getReminders: ({ tables, member, now, t }) =>
     getRecords(tables, 'tasks').flatMap((task): Reminder[] => {

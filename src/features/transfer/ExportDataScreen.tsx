@@ -10,7 +10,7 @@ import {
   Notice,
   Row,
   Screen,
-  SectionHeader,
+  SectionTitle,
 } from '@/components';
 import { formatDate, formatRelativeDay, formatTime } from '@/lib/dates';
 import { useNow } from '@/lib/useNow';
@@ -81,7 +81,7 @@ export function ExportDataScreen() {
         isLoading={creation.isRunning || status === 'pending'}
         onPress={creation.run}
       />
-      <SectionHeader title={t('transfer.export.contentsTitle')} />
+      <SectionTitle title={t('transfer.export.contentsTitle')} />
       <Card>
         {CONTENTS.map(({ name, icon, color }) => (
           <Row

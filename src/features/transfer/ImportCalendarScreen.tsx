@@ -14,7 +14,7 @@ import {
   Notice,
   Row,
   Screen,
-  SectionHeader,
+  SectionTitle,
 } from '@/components';
 import { openDestination } from '@/lib/navigation';
 import { isHouseholdAdult } from '@/lib/roles';
@@ -63,7 +63,7 @@ export function ImportCalendarScreen() {
           isLoading={isBusy}
           onPress={chooseFile}
         />
-        <SectionHeader title={t('transfer.import.sourcesTitle')} />
+        <SectionTitle title={t('transfer.import.sourcesTitle')} />
         <Card>
           {(['google', 'apple', 'outlook', 'school'] as const).map((source) => (
             <Row

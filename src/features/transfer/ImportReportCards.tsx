@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ImportReport } from './api';
 
-import { Card, Icon, Row, SectionHeader, Sheet, Text } from '@/components';
+import { Card, Icon, Row, SectionTitle, Sheet, Text } from '@/components';
 import { toLocalDate } from '@/lib/calendarDates';
 import { formatDate, formatTime } from '@/lib/dates';
 
@@ -39,7 +39,7 @@ export function EventSample({ report }: { report: ImportReport }) {
   if (report.events.length === 0) return null;
   return (
     <>
-      <SectionHeader title={t('transfer.import.preview')} />
+      <SectionTitle title={t('transfer.import.preview')} />
       <Card>
         {report.events.map((event, index) => (
           <Row
@@ -66,7 +66,7 @@ export function RemarkList({ remarks }: { remarks: Remark[] }) {
   if (remarks.length === 0) return null;
   return (
     <>
-      <SectionHeader title={t('transfer.import.remarksTitle')} />
+      <SectionTitle title={t('transfer.import.remarksTitle')} />
       <Card>
         {remarks.map((remark) => (
           <Row

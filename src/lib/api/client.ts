@@ -1,4 +1,4 @@
-import { ApiError, NetworkError } from './errors';
+import { ResponseError, NetworkError } from './errors';
 import { sendHttpRequest } from './http';
 import { withAccessToken } from './tokens';
 import type { Method, Path, RequestBody, ResponseBody } from './types';
@@ -52,6 +52,6 @@ export function callApi<M extends Method, P extends Path>(
 
 /** The text to show the user for a failed request. */
 export function getErrorMessage(error: unknown): string {
-  if (error instanceof ApiError) return error.body.message;
+  if (error instanceof ResponseError) return error.body.message;
   return i18n.t(error instanceof NetworkError ? 'common.needsConnection' : 'common.unknownError');
 }

@@ -1,13 +1,13 @@
 import type { Schemas } from './types';
 
 /** The server answered with an error status. body.message is in the user's language. */
-export class ApiError extends Error {
+export class ResponseError extends Error {
   constructor(
     readonly status: number,
     readonly body: Schemas['Error'],
   ) {
     super(`Request failed with status ${status} and code ${body.code}`);
-    this.name = 'ApiError';
+    this.name = 'ResponseError';
   }
 }
 
@@ -26,6 +26,6 @@ export class OfflineError extends NetworkError {
   }
 }
 
-export function hasErrorCode(error: unknown, code: string): error is ApiError {
-  return error instanceof ApiError && error.body.code === code;
+export function hasErrorCode(error: unknown, code: string): error is ResponseError {
+  return error instanceof ResponseError && error.body.code === code;
 }

@@ -1,4 +1,4 @@
-import { ApiError, NetworkError, OfflineError } from './errors';
+import { ResponseError, NetworkError, OfflineError } from './errors';
 
 import { i18n } from '@/i18n';
 import { getServices } from '@/platform/services';
@@ -41,7 +41,7 @@ async function fetchText({ method, path, headers, body, timeoutMs }: HttpRequest
   }
 }
 
-/** Returns the parsed body of a 2xx response, and throws ApiError for any other status. */
+/** Returns the parsed body of a 2xx response, and throws ResponseError for any other status. */
 export function parseResponse(status: number, text: string): unknown {
   const isSuccess = status >= 200 && status < 300;
   let body: unknown;
@@ -53,7 +53,7 @@ export function parseResponse(status: number, text: string): unknown {
   }
   if (isSuccess) return body;
   const fallback = { code: 'server_error', message: i18n.t('common.serverError') };
-  throw new ApiError(status, { ...fallback, ...(body as object | undefined) });
+  throw new ResponseError(status, { ...fallback, ...(body as object | undefined) });
 }
 
 export async function sendHttpRequest(request: HttpRequest): Promise<unknown> {

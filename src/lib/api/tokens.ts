@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { ApiError, NetworkError } from './errors';
+import { ResponseError, NetworkError } from './errors';
 import { sendHttpRequest } from './http';
 
 import { i18n } from '@/i18n';
@@ -61,7 +61,7 @@ async function rotateTokens(tokens: Tokens): Promise<void> {
     const rotated = (await postOAuthForm('/oauth/token', body)) as Tokens;
     if (isCurrent()) await saveTokens(rotated);
   } catch (error) {
-    const isRefused = error instanceof ApiError && [400, 401].includes(error.status);
+    const isRefused = error instanceof ResponseError && [400, 401].includes(error.status);
     if (!isRefused) throw new NetworkError(`Token refresh failed: ${String(error)}`);
     if (isCurrent()) await clearTokens();
   }
@@ -78,7 +78,7 @@ export function refreshTokens(rejectedAccessToken: string): Promise<void> {
 function getAccessToken(): string {
   const { tokens } = useTokens.getState();
   if (tokens) return tokens.access_token;
-  throw new ApiError(401, { code: 'unauthenticated', message: i18n.t('common.signInAgain') });
+  throw new ResponseError(401, { code: 'unauthenticated', message: i18n.t('common.signInAgain') });
 }
 
 /** Runs send with the access token, and once more with a fresh token after a 401. */
@@ -87,7 +87,7 @@ export async function withAccessToken<T>(send: (accessToken: string) => Promise<
   try {
     return await send(accessToken);
   } catch (error) {
-    if (!(error instanceof ApiError && error.status === 401)) throw error;
+    if (!(error instanceof ResponseError && error.status === 401)) throw error;
     await refreshTokens(accessToken);
     return send(getAccessToken());
   }

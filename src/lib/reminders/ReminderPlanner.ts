@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { ReminderSource } from './types';
+import type { LocalReminderSource } from './types';
 
 import { getRecords, getTable, type Tables } from '@/lib/sync/records';
 import type { LocalReminder } from '@/platform/interfaces/push';
@@ -20,7 +20,7 @@ interface CachedResult {
 export class ReminderPlanner {
   private readonly results = new Map<string, CachedResult>();
 
-  constructor(private readonly sources: readonly ReminderSource[]) {}
+  constructor(private readonly sources: readonly LocalReminderSource[]) {}
 
   /** Call when the time, the time zone or the language may have changed. */
   clearCache(): void {

@@ -2,12 +2,12 @@ import { fakePush, pushControls } from '@dev/fakes/push';
 import { buildFamily, buildMember, buildTables, type Records } from '@dev/testing/records';
 
 import { RECONCILE_DELAY_MS, ReminderScheduler, type SchedulerOptions } from './ReminderScheduler';
-import type { Reminder, ReminderSource } from './types';
+import type { Reminder, LocalReminderSource } from './types';
 
 const NOW = Date.parse('2027-03-01T07:00:00Z');
 const MINUTE_MS = 60_000;
 
-type FamilyState = ReturnType<SchedulerOptions['getFamilies']>[number];
+type ScheduledFamily = ReturnType<SchedulerOptions['getFamilies']>[number];
 
 function buildReminder(key: string, minutes: number, fields: Partial<Reminder> = {}): Reminder {
   return {
@@ -21,7 +21,7 @@ function buildReminder(key: string, minutes: number, fields: Partial<Reminder> =
   };
 }
 
-function buildFamilyState(records: Records = {}): FamilyState {
+function buildFamilyState(records: Records = {}): ScheduledFamily {
   const [family, member] = [buildFamily(), buildMember()];
   const tables = buildTables({ families: [family], members: [member], ...records });
   return { familyId: family.id, memberId: member.id, tables, hasRecords: true };
@@ -30,7 +30,9 @@ function buildFamilyState(records: Records = {}): FamilyState {
 /** A scheduler whose one source depends on `lists`, and returns what setReminders last set. */
 function createScheduler(options: Partial<SchedulerOptions> = {}) {
   const families = [buildFamilyState()];
-  const getReminders = jest.fn<Reminder[], Parameters<ReminderSource['getReminders']>>(() => []);
+  const getReminders = jest.fn<Reminder[], Parameters<LocalReminderSource['getReminders']>>(
+    () => [],
+  );
   const scheduler = new ReminderScheduler({
     push: fakePush,
     sources: [{ collections: ['lists'], getReminders }],

@@ -1,6 +1,6 @@
 import { type FamilySnapshot, ReminderPlanner } from './ReminderPlanner';
 import { MAX_PENDING_COUNT, selectReminders } from './selection';
-import type { ReminderSource } from './types';
+import type { LocalReminderSource } from './types';
 
 import { i18n } from '@/i18n';
 import type { LocalReminder, Push } from '@/platform/interfaces/push';
@@ -12,7 +12,7 @@ const MAX_DELIVERY_DELAY_MS = 60 * 60_000;
 
 export interface SchedulerOptions {
   push: Push;
-  sources: readonly ReminderSource[];
+  sources: readonly LocalReminderSource[];
   /** Every family of the user. hasRecords is false while a family waits for its first sync. */
   getFamilies(): (FamilySnapshot & { hasRecords: boolean })[];
   /** Called when there is something to schedule. Nothing is scheduled unless it gives true. */

@@ -37,7 +37,7 @@ export interface ReminderContext {
 }
 
 /** Derives, as a pure function, the reminders that one family's records call for. */
-export interface ReminderSource {
+export interface LocalReminderSource {
   /** The source runs again when one of these, the members or the family changes. */
   collections: CollectionName[];
   getReminders(context: ReminderContext): Reminder[];

@@ -2,7 +2,7 @@ import { RetryLoop, type StepResult } from './RetryLoop';
 import { getNextUpload, type QueueEntry, type WriteQueue } from './WriteQueue';
 import type { Mutation, Upload } from './mutation';
 
-import { ApiError, OfflineError } from '@/lib/api/errors';
+import { ResponseError, OfflineError } from '@/lib/api/errors';
 import type { Schemas } from '@/lib/api/types';
 
 // The server keeps an Idempotency-Key for 90 days; an older mutation could be applied twice.
@@ -12,7 +12,7 @@ const RETRYABLE_STATUSES = [401, 408, 429, 502, 503, 504];
 
 export const MUTATION_EXPIRED_CODE = 'mutation_expired';
 
-/** Requests for one family. Each rejects with ApiError or NetworkError. */
+/** Requests for one family. Each rejects with ResponseError or NetworkError. */
 export interface Transport {
   pullChanges(cursor: string | undefined): Promise<Schemas['Sync']>;
   sendMutation(mutation: Mutation): Promise<unknown>;
@@ -69,7 +69,8 @@ export class QueueSender {
     } catch (error) {
       // A write that never left the phone can still be withdrawn.
       if (error instanceof OfflineError) entry.progress.state = previousState;
-      const isGone = error instanceof ApiError && error.status === 404 && mutation.ignoresNotFound;
+      const isGone =
+        error instanceof ResponseError && error.status === 404 && mutation.ignoresNotFound;
       if (!isGone) return this.handleFailure(entry, error);
     }
     entry.progress.state = 'acknowledged';
@@ -93,7 +94,8 @@ export class QueueSender {
 
   private handleFailure(entry: QueueEntry, error: unknown): StepResult {
     if (this.isStopped) return 'idle';
-    if (!(error instanceof ApiError) || RETRYABLE_STATUSES.includes(error.status)) return 'retry';
+    if (!(error instanceof ResponseError) || RETRYABLE_STATUSES.includes(error.status))
+      return 'retry';
     if (error.status >= 500 && ++entry.serverErrorCount < MAX_SERVER_ERROR_COUNT) return 'retry';
     if (this.queue.entries.includes(entry)) this.listener.onRefused(entry, error.body);
     return 'continue';

@@ -4,7 +4,7 @@ import { getSocket } from './socket';
 
 import { i18n } from '@/i18n';
 import { callApi, sendJson } from '@/lib/api/client';
-import { ApiError } from '@/lib/api/errors';
+import { ResponseError } from '@/lib/api/errors';
 import { uploadMedia } from '@/lib/api/media';
 import type { Schemas } from '@/lib/api/types';
 
@@ -30,7 +30,7 @@ async function sendOverSocket(familyId: string, mutation: Mutation): Promise<boo
     .catch(() => null);
   if (!acknowledgement || acknowledgement.status === 401) return false;
   if (acknowledgement.status < 300) return true;
-  throw new ApiError(acknowledgement.status, acknowledgement.body as Schemas['Error']);
+  throw new ResponseError(acknowledgement.status, acknowledgement.body as Schemas['Error']);
 }
 
 export function createTransport(familyId: string): Transport {
