@@ -1,6 +1,7 @@
 from urllib.parse import urlsplit
 
 from porchlight.config.settings.environment import SERVER_DIRECTORY, env
+from porchlight.core.cursors import UnlimitedParameterCursor
 
 SECRET_KEY = env.str("SECRET_KEY")
 PUBLIC_URL = env.str("PUBLIC_URL").rstrip("/")
@@ -65,11 +66,19 @@ TEMPLATES = [
     }
 ]
 
+_database = env.db("DATABASE_URL")
 DATABASES = {
     "default": {
-        **env.db("DATABASE_URL"),
+        **_database,
         "CONN_MAX_AGE": 600,
         "CONN_HEALTH_CHECKS": True,
+        "OPTIONS": {
+            # Planning a statement takes PostgreSQL longer than running it, so repeats are prepared.
+            "server_side_binding": True,
+            "prepare_threshold": 2,
+            "cursor_factory": UnlimitedParameterCursor,
+            **_database.get("OPTIONS", {}),
+        },
     }
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"

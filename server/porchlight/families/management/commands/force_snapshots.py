@@ -3,10 +3,10 @@ from typing import Any
 
 from django.core.management.base import BaseCommand
 from django.db import transaction
-from django.db.models import F, OuterRef, Subquery
+from django.db.models import BigIntegerField, F, OuterRef, Subquery, Value
 from django.db.models.functions import Greatest
 
-from porchlight.families.models import Family, Member
+from porchlight.families.models import BigIntegerField, F, Member
 
 
 class Command(BaseCommand):
@@ -15,7 +15,7 @@ class Command(BaseCommand):
     def handle(self, *args: Any, **options: Any) -> None:
         # Phones hold revisions that the restored database never reached, so an increment would
         # reuse them. The Unix time in milliseconds exceeds them all, after a second restore too.
-        min_revision = int(time.time() * 1000)
+        min_revision = Value(int(time.time() * 1000), BigIntegerField())
         family_revision = Family.objects.filter(id=OuterRef("family_id")).values("revision")
         with transaction.atomic():
             family_count = Family.objects.update(revision=Greatest(F("revision") + 1, min_revision))
