@@ -6,7 +6,7 @@ from django.db import transaction
 from django.db.models import BigIntegerField, F, OuterRef, Subquery, Value
 from django.db.models.functions import Greatest
 
-from porchlight.families.models import BigIntegerField, F, Member
+from porchlight.families.models import Family, Member
 
 
 class Command(BaseCommand):
