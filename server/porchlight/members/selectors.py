@@ -1,24 +1,12 @@
+from importlib.resources import files
+
 from django.db.models import QuerySet
 from django.utils import timezone
 
 from porchlight.accounts.models import User
-from porchlight.core.validators import get_time_zone_names
 from porchlight.families.models import Member, MemberStatus, Role
 from porchlight.families.selectors import get_visible_members
 from porchlight.members.models import Invite
-
-TIME_ZONE_REGIONS = (
-    "Africa/",
-    "America/",
-    "Antarctica/",
-    "Arctic/",
-    "Asia/",
-    "Atlantic/",
-    "Australia/",
-    "Europe/",
-    "Indian/",
-    "Pacific/",
-)
 
 
 def get_memberships(user: User) -> QuerySet[Member]:
@@ -38,8 +26,9 @@ def has_child_membership(user: User) -> bool:
 
 
 def list_regional_time_zones() -> list[str]:
-    """Region/City names, without aliases such as EST5EDT and Etc/GMT+1."""
-    return sorted(name for name in get_time_zone_names() if name.startswith(TIME_ZONE_REGIONS))
+    """The Region/City names in zone.tab, which omits aliases such as Asia/Calcutta and EST5EDT."""
+    lines = files("tzdata.zoneinfo").joinpath("zone.tab").read_text("utf-8").splitlines()
+    return sorted(line.split("\t")[2] for line in lines if not line.startswith("#"))
 
 
 def get_visible_invites(member: Member) -> QuerySet[Invite]:

@@ -89,6 +89,12 @@ def test_time_zone_list_holds_cities_and_no_offsets(parent_client):
     assert "Etc/GMT+1" not in names
 
 
+def test_time_zone_list_names_a_renamed_city_once(parent_client):
+    names = parent_client.get("/api/v1/time-zones").json()["names"]
+
+    assert {"Asia/Kolkata", "Asia/Calcutta"} & set(names) == {"Asia/Kolkata"}
+
+
 def test_transfer_makes_the_co_parent_the_owning_parent(demo, parent_client):
     parent_client.post("transfer", {"member_id": demo.co_parent.id})
 
