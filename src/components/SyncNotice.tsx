@@ -3,13 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from './Notice';
 
+import { countUserMutations } from '@/lib/sync/mutation';
 import { useIsOffline } from '@/store/connection';
 import { useReplicaState } from '@/store/records';
 
 export function OfflineNotice() {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const count = useReplicaState(({ unsentMutations }) => (isOffline ? unsentMutations.length : 0));
+  const count = useReplicaState(({ unsentMutations }) =>
+    isOffline ? countUserMutations(unsentMutations) : 0,
+  );
   if (!isOffline) return null;
   const message = count > 0 ? t('sync.offlineWithChanges', { count }) : t('sync.offline');
   return <Notice icon="cloud-offline-outline" message={message} />;

@@ -7,6 +7,7 @@ import { clearTokens, loadTokens, revokeTokens, useTokens } from '@/lib/api/toke
 import type { Me, Schemas } from '@/lib/api/types';
 import { createMutex } from '@/lib/mutex';
 import { Replica } from '@/lib/sync/Replica';
+import { countUserMutations } from '@/lib/sync/mutation';
 import { createTransport } from '@/lib/sync/transport';
 import { loadPreferences } from '@/store/preferences';
 import { useSession } from '@/store/session';
@@ -143,6 +144,6 @@ export function endSession({ keepsUnsent }: { keepsUnsent: boolean }): Promise<v
 export function countUnsentWrites(): number {
   return useSession.getState().replicas.reduce((count, replica) => {
     const { unsentMutations, failedWrites } = replica.store.getState();
-    return count + unsentMutations.length + failedWrites.length;
+    return count + countUserMutations(unsentMutations) + failedWrites.length;
   }, 0);
 }

@@ -14,7 +14,7 @@ type Body<Route extends string, M extends Method> = RequestBody<FamilyPath<Route
 
 interface MutationOptions extends Pick<
   Mutation,
-  'label' | 'uploads' | 'orderGroup' | 'ignoresNotFound' | 'socketEvent'
+  'label' | 'uploads' | 'orderGroup' | 'ignoresNotFound' | 'socketEvent' | 'isAutomatic'
 > {
   /** Effects on other records, such as a deleted list's items. */
   effects?: Mutation['effects'];

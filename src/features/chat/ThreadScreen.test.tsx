@@ -46,6 +46,12 @@ test('opening a thread queues one read position', async () => {
   ]);
 });
 
+test('a queued read position is not counted as an unsent change', async () => {
+  await renderThread([buildMessage(1)]);
+
+  expect(screen.getByText('You’re offline. Changes will sync later.')).toBeOnTheScreen();
+});
+
 test('the open thread shows no push banner', async () => {
   await renderThread([]);
 

@@ -52,6 +52,7 @@ export function markThreadRead(threadId: string, sequence: number): void {
     effects: [updateEffect('thread-members', position.id, { read_sequence: sequence })],
     label: `${i18n.t('chat.title')}: ${i18n.t('chat.read')}`,
     ignoresNotFound: true,
+    isAutomatic: true,
     socketEvent: 'message:read',
   });
 }

@@ -33,12 +33,18 @@ export interface Mutation {
   ignoresNotFound?: boolean;
   /** Sent as this Socket.IO event while the socket is connected, and over REST otherwise. */
   socketEvent?: string;
+  /** Queued by the app and not by the user, so it is not counted among their unsent changes. */
+  isAutomatic?: boolean;
 }
 
 /** A refused mutation and the later ones that depended on it. */
 export interface FailedWrite {
   mutations: [Mutation, ...Mutation[]];
   error: Schemas['Error'];
+}
+
+export function countUserMutations(mutations: readonly Mutation[]): number {
+  return mutations.filter(({ isAutomatic }) => !isAutomatic).length;
 }
 
 export function insertEffect<C extends CollectionName>(collection: C, record: RecordOf<C>): Effect {
