@@ -3,6 +3,7 @@
 import secrets
 from random import Random
 
+from django.apps import apps
 from django.db import connection
 
 from dev.datasets import chat, events, health, lists, notes, routines, tasks
@@ -18,6 +19,8 @@ FEATURE_MODULES = [lists, events, tasks, routines, chat, notes, health]
 # Size -> (scale of the two-year record counts, days of history, members beyond the demo's eight).
 SIZES = {"small": (0.01, 7, 0), "two-year": (1, 730, 0), "ten-times": (10, 730, 12)}
 
+AUTOVACUUM_ANALYZE_THRESHOLD = 50
+
 
 def create_dataset(*, size: str, seed: int) -> DemoFamily:
     scale, day_count, extra_member_count = SIZES[size]
@@ -30,6 +33,16 @@ def create_dataset(*, size: str, seed: int) -> DemoFamily:
     dataset = Dataset(demo, Random(seed), scale, day_count)
     for module in FEATURE_MODULES:
         module.add_dataset_records(dataset)
-    with connection.cursor() as cursor:
-        cursor.execute("ANALYZE")
+    analyze_filled_tables()
     return demo
+
+
+def analyze_filled_tables() -> None:
+    """Do now what autovacuum would do within a minute.
+
+    Like autovacuum, skip small tables: a plan made for an empty one is quadratic once it fills.
+    """
+    with connection.cursor() as cursor:
+        for model in apps.get_models():
+            if model._default_manager.count() > AUTOVACUUM_ANALYZE_THRESHOLD:
+                cursor.execute(f"ANALYZE {connection.ops.quote_name(model._meta.db_table)}")
